@@ -1,0 +1,3 @@
+export type AnalyticsRoutes = {
+  ExerciseDetail: { exerciseId: string };
+};

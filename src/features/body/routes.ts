@@ -1,0 +1,4 @@
+export type BodyRoutes = {
+  BodyLog: undefined;
+  BodyEntryForm: { entryId: string } | undefined;
+};

@@ -1,0 +1,3 @@
+export type CrewsRoutes = {
+  Crew: { crewId: string };
+};

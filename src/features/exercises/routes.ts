@@ -1,0 +1,3 @@
+export type ExercisesRoutes = {
+  ExerciseLibrary: undefined;
+};

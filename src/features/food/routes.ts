@@ -1,0 +1,4 @@
+export type FoodRoutes = {
+  Food: undefined;
+  MealForm: { mealId?: string; date?: string } | undefined;
+};

@@ -1,0 +1,3 @@
+export type FormCheckRoutes = {
+  FormChecks: undefined;
+};

@@ -1,0 +1,3 @@
+export type GymLocationRoutes = {
+  GymLocation: undefined;
+};

@@ -1,0 +1,3 @@
+export type HistoryRoutes = {
+  WorkoutDetail: { workoutId: string };
+};

@@ -1,0 +1,4 @@
+export type PartnersRoutes = {
+  PartnerSettings: undefined;
+  PartnerProfile: { userId: string };
+};

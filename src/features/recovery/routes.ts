@@ -1,0 +1,3 @@
+export type RecoveryRoutes = {
+  Recovery: undefined;
+};

@@ -1,0 +1,1 @@
+export type RoutinesRoutes = Record<never, never>;

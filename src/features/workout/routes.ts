@@ -1,0 +1,6 @@
+export type WorkoutRoutes = {
+  ActiveWorkout: undefined;
+  EditWorkout: { workoutId: string };
+  WorkoutSummary: { workoutId: string };
+  TrainingSettings: undefined;
+};
