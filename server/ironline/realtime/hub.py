@@ -2,7 +2,7 @@
 
 import asyncio
 import threading
-from collections.abc import Iterable, Iterator
+from collections.abc import Collection, Iterable, Iterator
 from contextlib import contextmanager
 
 from ironline.realtime.events import Event
@@ -56,14 +56,10 @@ class EventHub:
                 for subscription in self._subscriptions_by_user_id.get(user_id, ()):
                     subscription.enqueue(event)
 
-    def close_session(self, session_id: str) -> None:
+    def close_sessions(self, session_ids: Collection[str]) -> None:
+        """Close every socket that one of the revoked `session_ids` authenticated."""
         with self._lock:
             for subscriptions in self._subscriptions_by_user_id.values():
                 for subscription in subscriptions:
-                    if subscription.session_id == session_id:
+                    if subscription.session_id in session_ids:
                         subscription.revoke()
-
-    def close_user(self, user_id: str) -> None:
-        with self._lock:
-            for subscription in self._subscriptions_by_user_id.get(user_id, ()):
-                subscription.revoke()
