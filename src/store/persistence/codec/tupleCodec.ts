@@ -8,7 +8,9 @@ export interface Codec<Value> {
 }
 
 /** Stores an object as an array. The order of `guards` is the stored format: never change it. */
-export function createTupleCodec<Value>(guards: Record<keyof Value & string, Guard>): Codec<Value> {
+export function createTupleCodec<Value>(
+  guards: NoInfer<Record<keyof Value & string, Guard>>,
+): Codec<Value> {
   const names = Object.keys(guards) as (keyof Value & string)[];
   return {
     encode: (value) => names.map((name) => value[name]),
