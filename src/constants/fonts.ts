@@ -1,0 +1,5 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+
+export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Poppins_600SemiBold };
