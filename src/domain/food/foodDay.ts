@@ -1,3 +1,4 @@
+import { countRowsThrough, sliceWindow } from '../stats/windows';
 import type { BodyEntry, FoodSettings, LocalDate, Meal, Sex } from '../types';
 import { calculateFoodTargets, type FoodTargets } from './targets';
 
@@ -14,7 +15,7 @@ export interface FoodLog {
 
 export interface FoodDay {
   date: LocalDate;
-  meals: Meal[];
+  meals: readonly Meal[];
   kcal: number;
   proteinG: number;
   hasWorkout: boolean;
@@ -25,7 +26,7 @@ export interface FoodDay {
 
 /** Returns the last bodyweight on or before `date`; dates before the first entry use that entry. */
 function findBodyweightKg(entries: readonly BodyEntry[], date: LocalDate): number | null {
-  const entry = entries.filter((candidate) => candidate.date <= date).at(-1) ?? entries[0];
+  const entry = entries[countRowsThrough(entries, date) - 1] ?? entries[0];
   return entry?.weightKg ?? null;
 }
 
@@ -41,7 +42,7 @@ function calculateDayTargets(
 }
 
 export function summarizeFoodDay(log: FoodLog, date: LocalDate): FoodDay {
-  const meals = log.meals.filter((meal) => meal.date === date);
+  const meals = sliceWindow(log.meals, date, 1);
   const hasWorkout = log.workoutDates.has(date);
   const isTrainingDay = hasWorkout || log.plannedTrainingDates.has(date);
   return {
