@@ -1,0 +1,2 @@
+export { useProfileLanguage } from './hooks/useProfileLanguage';
+export { changeLanguage, restoreLanguage } from './languagePreference';
