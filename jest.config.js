@@ -15,6 +15,7 @@ const ESM_PACKAGES = [
 ];
 
 const sharedOptions = {
+  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
   modulePathIgnorePatterns: ['<rootDir>/server/.venv', '<rootDir>/dev/preview/package.json'],
 };
@@ -25,6 +26,7 @@ function createDeviceProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
+    // The preset adds its own transform for every other file.
     transform: { '\\.mjs$': 'babel-jest' },
     setupFiles: ['<rootDir>/test/setupNativeModules.ts'],
     testMatch,

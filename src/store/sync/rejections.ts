@@ -1,5 +1,6 @@
 import { findCachedRow } from '../cache/partitions';
-import { createEntries, saveQueueUpdate } from '../queue/thunks';
+import { createPendingEntry } from '../queue/entries';
+import { saveQueueUpdate } from '../queue/thunks';
 import type { QueueEntry } from '../queue/types';
 import type { AppThunk } from '../types';
 
@@ -9,18 +10,19 @@ export function discardRejectedEntry(entry: QueueEntry): AppThunk<Promise<boolea
 }
 
 /**
- * Sends a rejected row again, based on the server's current version so that it wins a conflict.
- * A deleted id stays deleted, so such a row is saved under a new id.
+ * Sends a rejected row again: after a conflict based on the server's version, so that it wins,
+ * and after a deletion under a new row id. The server records no rejection, so the operation keeps
+ * its id and one write replaces the entry.
  */
 export function resubmitRejectedEntry(entry: QueueEntry): AppThunk<Promise<boolean>> {
   return (dispatch, getState, { createId }) => {
-    const { operation, rejection } = entry;
+    const { sequence, operation, rejection } = entry;
     const rowId = rejection?.code === 'row_deleted' ? createId() : operation.rowId;
     const row = operation.row && { ...operation.row, id: rowId };
     const cached = findCachedRow(getState().cache.partitions, operation);
     const isConflict = rejection?.code === 'workout_conflict';
     const baseVersion = isConflict && cached ? cached.version : operation.baseVersion;
-    const updatedEntries = dispatch(createEntries([{ ...operation, rowId, row, baseVersion }]));
-    return dispatch(saveQueueUpdate({ updatedEntries, removedEntries: [entry] }));
+    const pendingEntry = createPendingEntry(sequence, { ...operation, rowId, row, baseVersion });
+    return dispatch(saveQueueUpdate({ updatedEntries: [pendingEntry], removedEntries: [] }));
   };
 }
