@@ -127,7 +127,3 @@ export const draftCodec: Codec<WorkoutDraft> = {
     return { ...draft, exercises: draft.exercises.map(decodeExercise) };
   },
 };
-
-export const encodeDraft = (draft: WorkoutDraft): string =>
-  JSON.stringify(draftCodec.encode(draft));
-export const decodeDraft = (text: string): WorkoutDraft => draftCodec.decode(JSON.parse(text));

@@ -1,6 +1,6 @@
 import type { WorkoutDraft } from '../../domain/draft/types';
 import type { KeyValueStorage } from '../../services/storage';
-import { encodeDraft } from '../activeWorkout/draftCodec';
+import { draftCodec } from '../activeWorkout/draftCodec';
 import type { Checkpoint } from '../cache/checkpoint';
 import { listEntityPartitions } from '../cache/partitions';
 import type { PartitionsByEntity } from '../cache/partitions';
@@ -12,7 +12,7 @@ import {
   queueEntryCodec,
 } from './codec/valueCodecs';
 import { buildEntryKey, buildKey, buildPartitionKey, parseKey } from './keys';
-import { addFormatVersion, serializeValue } from './storedText';
+import { serializeValue } from './storedText';
 
 /** Every write to one account's keys. Each method rejects when storage fails. */
 export class AccountStorage {
@@ -57,7 +57,7 @@ export class AccountStorage {
 
   writeDraft(draft: WorkoutDraft): Promise<void> {
     const key = buildKey(this.userId, 'draft', draft.id);
-    return this.storage.setItem(key, addFormatVersion(encodeDraft(draft)));
+    return this.storage.setItem(key, serializeValue(draftCodec, draft));
   }
 
   removeDraft(draftId: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { WorkoutDraft } from '../../domain/draft/types';
 import type { KeyValueStorage } from '../../services/storage';
-import { decodeDraft } from '../activeWorkout/draftCodec';
+import { draftCodec } from '../activeWorkout/draftCodec';
 import { EMPTY_CHECKPOINT } from '../cache/checkpoint';
 import type { Checkpoint } from '../cache/checkpoint';
 import { dropSupersededRows, listEntityPartitions } from '../cache/partitions';
@@ -15,7 +15,7 @@ import {
   queueEntryCodec,
 } from './codec/valueCodecs';
 import { parseKey } from './keys';
-import { deserializeValue, removeFormatVersion } from './storedText';
+import { deserializeValue } from './storedText';
 
 export interface AccountData {
   partitions: PartitionsByEntity;
@@ -44,7 +44,7 @@ function addStoredValue(data: AccountData, key: string, text: string | null): vo
       data.queueEntries.push(deserializeValue(queueEntryCodec, text));
       return;
     case 'draft':
-      data.drafts.push(decodeDraft(removeFormatVersion(text)));
+      data.drafts.push(deserializeValue(draftCodec, text));
       return;
     case 'notices':
       data.dismissedNoticeIds = deserializeValue(noticesCodec, text).dismissedIds;
