@@ -1,0 +1,28 @@
+"""The API with its development stand-ins."""
+
+from fastapi import FastAPI
+from starlette.middleware.cors import CORSMiddleware
+
+from dev.stand_ins import RecordedEmail, RecordingMailer, UnlimitedRateLimiter
+from ironline.config import Settings
+from ironline.main import create_app
+
+
+def create_dev_app(settings: Settings) -> FastAPI:
+    mailer = RecordingMailer()
+    app = create_app(
+        settings,
+        mailer=mailer,
+        rate_limiter=UnlimitedRateLimiter(),
+    )
+
+    # The browser preview has another origin. A phone needs no CORS headers.
+    app.add_middleware(
+        CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
+    )
+
+    @app.get("/dev/mail", include_in_schema=False)
+    def list_emails(recipient: str) -> list[RecordedEmail]:
+        return [message for message in mailer.messages if message.recipient == recipient]
+
+    return app

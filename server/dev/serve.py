@@ -1,0 +1,35 @@
+"""Migrates the development database and serves the API with stand-ins."""
+
+import argparse
+import logging
+
+import structlog
+import uvicorn
+
+from dev.app import create_dev_app
+from dev.seed import seed_database
+from dev.settings import load_dev_settings
+from ironline.migrate import migrate_database
+from ironline.request_logging import configure_logging
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--host", default="127.0.0.1")
+    parser.add_argument("--port", type=int, default=8000)
+    parser.add_argument("--seed", action="store_true", help="create the demo lifter")
+    parser.add_argument("--verbose", action="store_true", help="log every request")
+    arguments = parser.parse_args()
+
+    level = logging.INFO if arguments.verbose else logging.WARNING
+    configure_logging(structlog.dev.ConsoleRenderer(colors=False), level)
+    settings = load_dev_settings(public_url=f"http://127.0.0.1:{arguments.port}")
+    migrate_database(settings.database_url)
+    app = create_dev_app(settings)
+    if arguments.seed:
+        seed_database(app.state.database, settings)
+    uvicorn.run(app, host=arguments.host, port=arguments.port, log_config=None, access_log=False)
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,51 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from ironline.body_limit import BodyLimitMiddleware
+from ironline.config import Settings
+from ironline.database import Database
+from ironline.errors import ErrorBody, register_error_handlers
+from ironline.mailer import Mailer
+from ironline.rate_limits import RateLimiter
+from ironline.request_logging import RequestLoggingMiddleware
+from ironline.routers import ROUTERS
+
+
+def create_app(
+    settings: Settings,
+    *,
+    mailer: Mailer,
+    rate_limiter: RateLimiter,
+) -> FastAPI:
+    """Build the API. The production entry, the dev entry and the tests differ only in arguments."""
+    database = Database(settings.database_url)
+
+    @asynccontextmanager
+    async def close_database_on_shutdown(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        database.close()
+
+    app = FastAPI(
+        title="Ironline API",
+        version="1.0.0",
+        lifespan=close_database_on_shutdown,
+        docs_url=None,
+        redoc_url=None,
+        # The generated client names each hook after its operation id.
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+        responses={"4XX": {"model": ErrorBody, "description": "The request was refused."}},
+    )
+    app.state.settings = settings
+    app.state.database = database
+    app.state.mailer = mailer
+    app.state.rate_limiter = rate_limiter
+
+    register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLoggingMiddleware)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,82 @@
+import shutil
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import NullPool, create_engine
+
+from dev.settings import build_default_settings
+from dev.stand_ins import RecordingMailer, UnlimitedRateLimiter
+from ironline.config import Settings
+from ironline.database import load_metadata
+from ironline.ids import create_id
+from ironline.main import create_app
+from tests.client import PASSWORD, SignedInClient
+
+
+@pytest.fixture(scope="session")
+def empty_database_path(tmp_path_factory):
+    """A database built from the models. `test_migrations.py` shows that the migrations agree."""
+    path = tmp_path_factory.mktemp("schema") / "empty.db"
+    load_metadata().create_all(create_engine(f"sqlite:///{path}", poolclass=NullPool))
+    return path
+
+
+@pytest.fixture
+def settings(tmp_path, empty_database_path):
+    shutil.copy(empty_database_path, tmp_path / "ironline.db")
+    no_broker = {"redis_url": f"unix://{tmp_path / 'missing.sock'}"}
+    return Settings(_env_file=None, **build_default_settings(tmp_path) | no_broker)
+
+
+@pytest.fixture
+def mailer():
+    return RecordingMailer()
+
+
+@pytest.fixture
+def rate_limiter():
+    return UnlimitedRateLimiter()
+
+
+@pytest.fixture
+def app(settings, mailer, rate_limiter):
+    app = create_app(
+        settings,
+        mailer=mailer,
+        rate_limiter=rate_limiter,
+    )
+    yield app
+    app.state.database.close()
+
+
+@pytest.fixture
+def database(app):
+    return app.state.database
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return TestClient(app)
+
+
+@pytest.fixture
+def create_client(app, anonymous_client):
+    """Return a function that signs up a new user."""
+
+    def sign_up(email=None):
+        credentials = {"email": email or f"{create_id()}@example.com", "password": PASSWORD}
+        return SignedInClient(app, anonymous_client.post("/auth/signup", json=credentials).json())
+
+    return sign_up
+
+
+@pytest.fixture
+def client(create_client):
+    return create_client()
+
+
+@pytest.fixture
+def second_device(app, anonymous_client, client):
+    """Another session of the user behind `client`."""
+    credentials = {"email": client.email, "password": PASSWORD}
+    return SignedInClient(app, anonymous_client.post("/auth/login", json=credentials).json())
