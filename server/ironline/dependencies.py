@@ -10,6 +10,7 @@ from ironline.config import Settings
 from ironline.database import Database
 from ironline.mailer import Mailer
 from ironline.rate_limits import RateLimiter
+from ironline.realtime.hub import EventHub
 
 
 def create_state_getter(name: str) -> Callable[[HTTPConnection], Awaitable[Any]]:
@@ -30,4 +31,5 @@ SettingsDep = Annotated[Settings, Depends(create_state_getter("settings"))]
 DatabaseDep = Annotated[Database, Depends(create_state_getter("database"))]
 MailerDep = Annotated[Mailer, Depends(create_state_getter("mailer"))]
 RateLimiterDep = Annotated[RateLimiter, Depends(create_state_getter("rate_limiter"))]
+EventHubDep = Annotated[EventHub, Depends(create_state_getter("event_hub"))]
 ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -9,8 +9,9 @@ from ironline.database import Database
 from ironline.errors import ErrorBody, register_error_handlers
 from ironline.mailer import Mailer
 from ironline.rate_limits import RateLimiter
+from ironline.realtime.hub import EventHub
 from ironline.request_logging import RequestLoggingMiddleware
-from ironline.routers import ROUTERS
+from ironline.routers import load_routers
 
 
 def create_app(
@@ -31,8 +32,7 @@ def create_app(
         title="Ironline API",
         version="1.0.0",
         lifespan=close_database_on_shutdown,
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
         # The generated client names each hook after its operation id.
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
@@ -42,10 +42,11 @@ def create_app(
     app.state.database = database
     app.state.mailer = mailer
     app.state.rate_limiter = rate_limiter
+    app.state.event_hub = EventHub()
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
-    for router in ROUTERS:
+    for router in load_routers():
         app.include_router(router)
     return app

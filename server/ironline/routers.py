@@ -1,11 +1,12 @@
-from ironline.auth.router import router as auth_router
-from ironline.health.router import router as health_router
-from ironline.stats.router import router as stats_router
-from ironline.sync.router import router as sync_router
+from importlib import import_module
+from pathlib import Path
 
-ROUTERS = [
-    auth_router,
-    health_router,
-    stats_router,
-    sync_router,
-]
+from fastapi import APIRouter
+
+
+def load_routers() -> list[APIRouter]:
+    """Return the `router` of every feature package that has a `router` module."""
+    return [
+        import_module(f"ironline.{router_path.parent.name}.router").router
+        for router_path in sorted(Path(__file__).parent.glob("*/router.py"))
+    ]

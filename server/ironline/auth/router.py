@@ -4,7 +4,13 @@ from ironline.auth.dependencies import CurrentCaller
 from ironline.auth.schemas import AuthSession, LoginRequest, SignupRequest
 from ironline.auth.service import log_in_with_password, sign_up_with_password
 from ironline.auth.sessions import extend_session, revoke_session
-from ironline.dependencies import ClientAddress, DatabaseDep, RateLimiterDep, SettingsDep
+from ironline.dependencies import (
+    ClientAddress,
+    DatabaseDep,
+    EventHubDep,
+    RateLimiterDep,
+    SettingsDep,
+)
 from ironline.rate_limits import RateLimit
 
 SIGNUPS_PER_ADDRESS = RateLimit("sign-up per address", "20/hour")
@@ -49,6 +55,7 @@ def refresh_session(
 
 
 @router.post("/logout", status_code=204)
-def log_out(caller: CurrentCaller, database: DatabaseDep) -> None:
+def log_out(caller: CurrentCaller, database: DatabaseDep, hub: EventHubDep) -> None:
     with database.write() as session:
         revoke_session(session, caller.session_id)
+    hub.close_sessions([caller.session_id])

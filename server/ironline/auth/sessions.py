@@ -24,7 +24,7 @@ JWT_ALGORITHM = "HS256"
 class Caller:
     user_id: str
     session_id: str
-    token_expires_at: datetime
+    expires_at: datetime
 
 
 def open_session(session: Session, settings: Settings, user: User) -> AuthSession:
@@ -54,20 +54,23 @@ def authenticate_token(database: Database, settings: Settings, token: str) -> Ca
     """Return who `token` belongs to, or raise InvalidTokenError or AccountDeletedError."""
     caller = _decode_token(settings, token)
     with database.read() as session:
-        is_revoked = session.get(LoginSession, caller.session_id) is None
-        if is_revoked and session.get(DeletedAccount, compute_digest(settings, caller.user_id)):
-            raise AccountDeletedError("account was deleted")
-    if is_revoked:
-        raise InvalidTokenError("session was revoked")
-    if caller.token_expires_at <= get_utc_now():
+        if session.get(LoginSession, caller.session_id) is None:
+            if session.get(DeletedAccount, compute_digest(settings, caller.user_id)):
+                raise AccountDeletedError("account was deleted")
+            raise InvalidTokenError("session was revoked")
+    if caller.expires_at <= get_utc_now():
         raise InvalidTokenError("token has expired")
     return caller
+
+
+def _load_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), JWT_ALGORITHM)
 
 
 def _issue_token(settings: Settings, user: User, login_session: LoginSession) -> AuthSession:
     login_session.expires_at = get_utc_now() + TOKEN_LIFETIME
     claims = {"sub": user.id, "sid": login_session.id, "exp": login_session.expires_at}
-    token = jwt.encode(claims, settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    token = jwt.encode(claims, _load_key(settings), JWT_ALGORITHM)
     return AuthSession(token=token, user_id=user.id, email=user.email)
 
 
@@ -76,7 +79,7 @@ def _decode_token(settings: Settings, token: str) -> Caller:
         # The caller checks the expiry last, so that an old token still reports a deleted account.
         claims = jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            _load_key(settings),
             algorithms=[JWT_ALGORITHM],
             options={"require": ["sub", "sid", "exp"], "verify_exp": False},
         )

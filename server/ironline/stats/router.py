@@ -9,7 +9,7 @@ router = APIRouter(prefix="/stats", tags=["stats"])
 
 
 @router.put("", status_code=204)
-def put_stats(body: StatsUpload, user_id: CurrentUserId, database: DatabaseDep) -> None:
+def replace_stats(body: StatsUpload, user_id: CurrentUserId, database: DatabaseDep) -> None:
     with database.write() as session:
         save_stats(session, user_id, body)
 

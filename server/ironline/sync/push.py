@@ -29,7 +29,9 @@ def push_operations(
     session: Session, user_id: str, operations: Sequence[SyncOperation | RejectedResult]
 ) -> list[OperationResult]:
     """Apply `operations`, in which a malformed one is already represented by its rejection."""
-    batch = Batch(session, user_id, [item for item in operations if isinstance(item, SyncOperation)])
+    batch = Batch(
+        session, user_id, [item for item in operations if isinstance(item, SyncOperation)]
+    )
     results = [
         _process_operation(batch, item) if isinstance(item, SyncOperation) else item
         for item in operations

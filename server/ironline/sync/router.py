@@ -15,6 +15,6 @@ router = APIRouter(tags=["sync"])
 @router.post(
     "/sync", openapi_extra=describe_limits(DEFAULT_BODY_LIMIT, WORKOUT_SET_LIMIT, AGE_LIMIT)
 )
-def sync(body: SyncRequest, user_id: CurrentUserId, database: DatabaseDep) -> SyncResponse:
+def sync_rows(body: SyncRequest, user_id: CurrentUserId, database: DatabaseDep) -> SyncResponse:
     """Apply the operations in order, then return the changes since the cursor."""
     return run_sync(database, user_id, body)

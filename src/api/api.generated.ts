@@ -1,0 +1,378 @@
+// Generated from server/openapi.json by `npm run generate`. Do not edit.
+
+import { baseApi as api } from './baseApi';
+export const addTagTypes = ['auth', 'health', 'stats', 'sync'] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/signup`,
+          method: 'POST',
+          body: queryArg.signupRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      logIn: build.mutation<LogInApiResponse, LogInApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/login`,
+          method: 'POST',
+          body: queryArg.loginRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
+        query: () => ({ url: `/auth/refresh`, method: 'POST' }),
+        invalidatesTags: ['auth'],
+      }),
+      logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
+        query: () => ({ url: `/auth/logout`, method: 'POST' }),
+        invalidatesTags: ['auth'],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ['health'],
+      }),
+      getStats: build.query<GetStatsApiResponse, GetStatsApiArg>({
+        query: () => ({ url: `/stats` }),
+        providesTags: ['stats'],
+      }),
+      replaceStats: build.mutation<ReplaceStatsApiResponse, ReplaceStatsApiArg>({
+        query: (queryArg) => ({
+          url: `/stats`,
+          method: 'PUT',
+          body: queryArg.statsUpload,
+        }),
+        invalidatesTags: ['stats'],
+      }),
+      syncRows: build.mutation<SyncRowsApiResponse, SyncRowsApiArg>({
+        query: (queryArg) => ({
+          url: `/sync`,
+          method: 'POST',
+          body: queryArg.syncRequest,
+        }),
+        invalidatesTags: ['sync'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type SignUpApiResponse = /** status 201 Successful Response */ AuthSession;
+export type SignUpApiArg = {
+  signupRequest: SignupRequest;
+};
+export type LogInApiResponse = /** status 200 Successful Response */ AuthSession;
+export type LogInApiArg = {
+  loginRequest: LoginRequest;
+};
+export type RefreshSessionApiResponse = /** status 200 Successful Response */ AuthSession;
+export type RefreshSessionApiArg = void;
+export type LogOutApiResponse = unknown;
+export type LogOutApiArg = void;
+export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
+export type GetHealthApiArg = void;
+export type GetStatsApiResponse = /** status 200 Successful Response */ Stats;
+export type GetStatsApiArg = void;
+export type ReplaceStatsApiResponse = unknown;
+export type ReplaceStatsApiArg = {
+  statsUpload: StatsUpload;
+};
+export type SyncRowsApiResponse = /** status 200 Successful Response */ SyncResponse;
+export type SyncRowsApiArg = {
+  syncRequest: SyncRequest;
+};
+export type AuthSession = {
+  token: string;
+  userId: string;
+  email: string;
+};
+export type ErrorBody = {
+  code: string;
+  params: {
+    [key: string]: string | number | number;
+  };
+  message: string;
+};
+export type SignupRequest = {
+  email: string;
+  password: string;
+};
+export type LoginRequest = {
+  email: string;
+  password: string;
+};
+export type Health = {
+  database: 'up' | 'down';
+  broker: 'up' | 'down';
+};
+export type PersonalRecordRow = {
+  exerciseId: string;
+  e1rmKg: number;
+  setId: string;
+  achievedAtMs: number;
+};
+export type Tier = 'beginner' | 'novice' | 'intermediate' | 'advanced' | 'elite' | 'world_class';
+export type DotsSnapshotRow = {
+  date: string;
+  squatKg: number;
+  benchKg: number;
+  deadliftKg: number;
+  bodyweightKg: number;
+  score: number;
+  tier: Tier;
+};
+export type MuscleGroup = 'legs' | 'back' | 'chest' | 'shoulders' | 'arms' | 'core';
+export type Confidence = 'low' | 'medium' | 'high';
+export type MuscleScoreRow = {
+  muscleGroup: MuscleGroup;
+  avgWorkingKg: number;
+  exerciseCount: number;
+  setCount: number;
+  confidence: Confidence;
+};
+export type Stats = {
+  date: string;
+  personalRecords: PersonalRecordRow[];
+  dotsSnapshots: DotsSnapshotRow[];
+  muscleScores: MuscleScoreRow[];
+  currentTier: Tier | null;
+  weeklyFrequency: number;
+};
+export type SyncCursor = {
+  epoch: string;
+  version: number;
+};
+export type StatsUpload = {
+  date: string;
+  personalRecords: PersonalRecordRow[];
+  dotsSnapshots: DotsSnapshotRow[];
+  muscleScores: MuscleScoreRow[];
+  currentTier: Tier | null;
+  weeklyFrequency: number;
+  cursor: SyncCursor;
+};
+export type AppliedResult = {
+  operationId: string;
+  status: 'applied';
+  version: number;
+};
+export type DuplicateResult = {
+  operationId: string;
+  status: 'duplicate';
+};
+export type RejectedResult = {
+  operationId: string;
+  status: 'rejected';
+  error: ErrorBody;
+};
+export type Entity =
+  | 'profile'
+  | 'trainingSettings'
+  | 'foodSettings'
+  | 'exercise'
+  | 'routine'
+  | 'workout'
+  | 'bodyEntry'
+  | 'recoveryCheckin'
+  | 'meal'
+  | 'plannedTrainingDay'
+  | 'activeWorkout';
+export type Sex = 'm' | 'f';
+export type ExperienceLevel = 'beginner' | 'intermediate' | 'advanced';
+export type WeightUnit = 'kg' | 'lb';
+export type Mode = 'train_together' | 'sharp' | 'consistency';
+export type WeeklyTarget = {
+  weekStart: string;
+  dayCount: number;
+};
+export type ProfileRow = {
+  id: string;
+  displayName: string;
+  sex: Sex;
+  birthYear: number;
+  experience: ExperienceLevel;
+  units: WeightUnit;
+  language: string;
+  mode: Mode;
+  preferredWeeklyDayCount: number;
+  weeklyTargets: WeeklyTarget[];
+};
+export type Plate = {
+  weight: number;
+  pairCount: number;
+};
+export type PlateInventory = {
+  barWeight: number;
+  plates: Plate[];
+};
+export type PlateInventories = {
+  kg: PlateInventory;
+  lb: PlateInventory;
+};
+export type TrainingSettingsRow = {
+  id: string;
+  defaultRestSeconds: number;
+  restSecondsByExerciseId: {
+    [key: string]: number;
+  };
+  isRpeEnabled: boolean;
+  plateInventories: PlateInventories;
+};
+export type FoodGoal = 'lose' | 'maintain' | 'gain';
+export type FoodSettingsRow = {
+  id: string;
+  goal: FoodGoal;
+  baseKcal: number | null;
+  lastAdjustmentDate: string | null;
+};
+export type Equipment = 'barbell' | 'dumbbell' | 'machine' | 'cable' | 'bodyweight' | 'other';
+export type TrackedLift = 'bench' | 'deadlift' | 'squat' | 'row' | 'overhead_press';
+export type ExerciseRow = {
+  id: string;
+  name: string;
+  muscleGroup: MuscleGroup;
+  equipment: Equipment;
+  trackedLift: TrackedLift | null;
+  isAssisted: boolean;
+  isCustom: boolean;
+  isArchived: boolean;
+  mergedIntoId: string | null;
+};
+export type RoutineExerciseRow = {
+  exerciseId: string;
+  notes: string;
+  supersetGroup: number | null;
+  setCount: number;
+  targetReps: number;
+};
+export type RoutineRow = {
+  id: string;
+  name: string;
+  position: number;
+  exercises: RoutineExerciseRow[];
+};
+export type TrainingPlan = 'deload' | 'normal' | 'hard';
+export type SetRow = {
+  reps: number;
+  weightKg: number;
+  assistanceKg: number;
+  enteredUnit: WeightUnit;
+  isWarmup: boolean;
+  rpe: number | null;
+  e1rmKg: number | null;
+};
+export type WorkoutExerciseRow = {
+  exerciseId: string;
+  notes: string;
+  supersetGroup: number | null;
+  sets: SetRow[];
+};
+export type WorkoutRow = {
+  id: string;
+  date: string;
+  name: string;
+  startedAtMs: number;
+  endedAtMs: number;
+  notes: string;
+  routineId: string | null;
+  plan: TrainingPlan | null;
+  importId: string | null;
+  importKey: string | null;
+  exercises: WorkoutExerciseRow[];
+};
+export type BodyEntryRow = {
+  id: string;
+  date: string;
+  weightKg: number;
+  bodyFatPct: number | null;
+};
+export type RecoveryCheckinRow = {
+  id: string;
+  date: string;
+  sleepHours: number;
+  sleepQuality: number;
+  soreness: number;
+  readiness: number;
+};
+export type MealRow = {
+  id: string;
+  date: string;
+  name: string;
+  kcal: number;
+  proteinG: number;
+  loggedAtMs: number;
+};
+export type PlannedTrainingDayRow = {
+  id: string;
+  date: string;
+  isPlanned: boolean;
+};
+export type ActiveWorkoutRow = {
+  id: string;
+  date: string;
+  startedAtMs: number;
+};
+export type SyncChange = {
+  entity: Entity;
+  rowId: string;
+  version: number;
+  row:
+    | ProfileRow
+    | TrainingSettingsRow
+    | FoodSettingsRow
+    | ExerciseRow
+    | RoutineRow
+    | WorkoutRow
+    | BodyEntryRow
+    | RecoveryCheckinRow
+    | MealRow
+    | PlannedTrainingDayRow
+    | ActiveWorkoutRow
+    | null;
+};
+export type SyncResponse = {
+  results: (AppliedResult | DuplicateResult | RejectedResult)[];
+  changes: SyncChange[];
+  cursor: SyncCursor;
+  hasMore: boolean;
+  restoredVersion: number | null;
+};
+export type SyncOperation = {
+  id: string;
+  entity: Entity;
+  rowId: string;
+  row:
+    | ProfileRow
+    | TrainingSettingsRow
+    | FoodSettingsRow
+    | ExerciseRow
+    | RoutineRow
+    | WorkoutRow
+    | BodyEntryRow
+    | RecoveryCheckinRow
+    | MealRow
+    | PlannedTrainingDayRow
+    | ActiveWorkoutRow
+    | null;
+  baseVersion: number;
+  baseOperationId: string | null;
+};
+export type SyncRequest = {
+  cursor: SyncCursor | null;
+  operations: SyncOperation[];
+};
+export const {
+  useSignUpMutation,
+  useLogInMutation,
+  useRefreshSessionMutation,
+  useLogOutMutation,
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useGetStatsQuery,
+  useLazyGetStatsQuery,
+  useReplaceStatsMutation,
+  useSyncRowsMutation,
+} = injectedRtkApi;
