@@ -2,7 +2,6 @@
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   getItem(key: string): Promise<string | null>;
-  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   setItem(key: string, value: string): Promise<void>;
   /** Not atomic on iOS. */
   multiSet(pairs: readonly (readonly [string, string])[]): Promise<void>;
