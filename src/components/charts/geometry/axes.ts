@@ -19,12 +19,17 @@ export interface TimeTicks {
   dayNumbers: number[];
 }
 
-/** Returns round, ascending ticks whose first and last enclose `values`. None is negative. */
-export function calculateValueTicks(values: readonly number[]): number[] {
+/** Returns the lowest and highest of `values`, widened to the minimum span but never below 0. */
+export function calculateValueDomain(values: readonly number[]): [number, number] {
   const min = values.reduce((lowest, value) => Math.min(lowest, value));
   const max = values.reduce((highest, value) => Math.max(highest, value));
   const padding = Math.max(0, Math.max(MIN_SPAN, max * MIN_SPAN_FRACTION) - (max - min)) / 2;
-  const [low, high] = [Math.max(0, min - padding), max + padding];
+  return [Math.max(0, min - padding), max + padding];
+}
+
+/** Returns round, ascending ticks whose first and last enclose `values`. */
+export function calculateValueTicks(values: readonly number[]): number[] {
+  const [low, high] = calculateValueDomain(values);
   const [firstTick = low, secondTick = high] = scaleLinear()
     .domain([low, high])
     .ticks(VALUE_TICK_COUNT);

@@ -2,19 +2,17 @@ import { scaleLinear } from 'd3-scale';
 
 import type { ChartPoint, ChartSeries, Position, ReferenceLine } from '../types';
 import { calculateValueTicks } from './axes';
+import { createChartFrame, type ChartFrame, type Size } from './frame';
 
 /** Keeps the end markers inside the drawing. */
-export const PLOT_INSET = 7;
+const PLOT_INSET = 7;
 /** Dragging follows the date; the height only chooses between series. */
 const VERTICAL_DISTANCE_WEIGHT = 0.2;
 
-export interface LineLayout {
+export interface LineLayout extends ChartFrame {
   firstDayNumber: number;
   lastDayNumber: number;
-  valueTicks: number[];
-  baselineY: number;
   getX(dayNumber: number): number;
-  getY(value: number): number;
 }
 
 export interface LineSelection<Point extends ChartPoint> {
@@ -30,7 +28,7 @@ export function getLineValue(point: ChartPoint): number {
 export function createLineLayout(
   seriesList: readonly ChartSeries[],
   referenceLines: readonly ReferenceLine[],
-  size: { width: number; height: number },
+  size: Size,
 ): LineLayout {
   const points = seriesList.flatMap(({ points, forecast }) => points.concat(forecast ?? []));
   const valueTicks = calculateValueTicks([
@@ -39,15 +37,12 @@ export function createLineLayout(
   ]);
   const firstDayNumber = points.reduce((min, point) => Math.min(min, point.dayNumber), Infinity);
   const lastDayNumber = points.reduce((max, point) => Math.max(max, point.dayNumber), -Infinity);
-  const baselineY = size.height - PLOT_INSET;
-  return {
-    firstDayNumber,
-    lastDayNumber,
-    valueTicks,
-    baselineY,
-    getX: scaleLinear([firstDayNumber, lastDayNumber], [PLOT_INSET, size.width - PLOT_INSET]),
-    getY: scaleLinear([valueTicks[0]!, valueTicks[valueTicks.length - 1]!], [baselineY, PLOT_INSET]),
-  };
+  const frame = createChartFrame(size, valueTicks);
+  const getX = scaleLinear(
+    [firstDayNumber, lastDayNumber],
+    [PLOT_INSET, frame.plotWidth - PLOT_INSET],
+  );
+  return { ...frame, firstDayNumber, lastDayNumber, getX };
 }
 
 export function findNearestPoint<Point extends ChartPoint>(

@@ -8,11 +8,13 @@ function listWeeks(dates: string[], today: string) {
 }
 
 test('counts distinct days per ISO week, empty weeks included', () => {
-  expect(listWeeks(['2026-01-05', '2026-01-05', '2026-01-11', '2026-01-19'], '2026-01-20')).toEqual([
-    { weekStart: '2026-01-05', dayCount: 2 },
-    { weekStart: '2026-01-12', dayCount: 0 },
-    { weekStart: '2026-01-19', dayCount: 1 },
-  ]);
+  expect(listWeeks(['2026-01-05', '2026-01-05', '2026-01-11', '2026-01-19'], '2026-01-20')).toEqual(
+    [
+      { weekStart: '2026-01-05', dayCount: 2 },
+      { weekStart: '2026-01-12', dayCount: 0 },
+      { weekStart: '2026-01-19', dayCount: 1 },
+    ],
+  );
 });
 
 test('the frequency is 0 without workouts', () => {
