@@ -5,6 +5,7 @@ from starlette.middleware.cors import CORSMiddleware
 
 from dev.stand_ins import RecordedEmail, RecordingMailer, UnlimitedRateLimiter
 from ironline.config import Settings
+from ironline.jobs.publisher import CeleryJobPublisher
 from ironline.main import create_app
 
 
@@ -14,6 +15,7 @@ def create_dev_app(settings: Settings) -> FastAPI:
         settings,
         mailer=mailer,
         rate_limiter=UnlimitedRateLimiter(),
+        job_publisher=CeleryJobPublisher(settings.redis_url),
     )
 
     # The browser preview has another origin. A phone needs no CORS headers.

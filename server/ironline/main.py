@@ -7,6 +7,7 @@ from ironline.body_limit import BodyLimitMiddleware
 from ironline.config import Settings
 from ironline.database import Database
 from ironline.errors import ErrorBody, register_error_handlers
+from ironline.jobs.publisher import JobPublisher
 from ironline.mailer import Mailer
 from ironline.rate_limits import RateLimiter
 from ironline.realtime.hub import EventHub
@@ -19,6 +20,7 @@ def create_app(
     *,
     mailer: Mailer,
     rate_limiter: RateLimiter,
+    job_publisher: JobPublisher,
 ) -> FastAPI:
     """Build the API. The production entry, the dev entry and the tests differ only in arguments."""
     database = Database(settings.database_url)
@@ -42,6 +44,7 @@ def create_app(
     app.state.database = database
     app.state.mailer = mailer
     app.state.rate_limiter = rate_limiter
+    app.state.job_publisher = job_publisher
     app.state.event_hub = EventHub()
 
     register_error_handlers(app)

@@ -6,6 +6,7 @@ import structlog
 from fastapi import FastAPI
 
 from ironline.config import load_settings
+from ironline.jobs.publisher import CeleryJobPublisher
 from ironline.mailer import SmtpMailer
 from ironline.main import create_app
 from ironline.rate_limits import MemoryRateLimiter
@@ -20,6 +21,7 @@ def create_production_app() -> FastAPI:
         settings,
         mailer=SmtpMailer(settings),
         rate_limiter=MemoryRateLimiter(),
+        job_publisher=CeleryJobPublisher(settings.redis_url),
     )
 
 

@@ -11,6 +11,7 @@ from ironline.database import load_metadata
 from ironline.ids import create_id
 from ironline.main import create_app
 from tests.client import PASSWORD, SignedInClient
+from tests.jobs.fakes import RecordingJobPublisher
 
 
 @pytest.fixture(scope="session")
@@ -39,11 +40,17 @@ def rate_limiter():
 
 
 @pytest.fixture
-def app(settings, mailer, rate_limiter):
+def job_publisher():
+    return RecordingJobPublisher()
+
+
+@pytest.fixture
+def app(settings, mailer, rate_limiter, job_publisher):
     app = create_app(
         settings,
         mailer=mailer,
         rate_limiter=rate_limiter,
+        job_publisher=job_publisher,
     )
     yield app
     app.state.database.close()

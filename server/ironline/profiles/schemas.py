@@ -7,6 +7,7 @@ from ironline.limits import Limit
 from ironline.schemas import ApiModel, LocalDate, SyncedRow
 
 AGE_LIMIT = Limit("age", 13, 100)
+BASE_KCAL_LIMIT = Limit("baseKcal", 500, 10_000)
 
 Language = Annotated[str, Field(pattern=r"^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,2}$")]
 WeeklyDayCount = Annotated[int, Limit("weeklyDayCount", 1, 7)]
@@ -55,5 +56,5 @@ class TrainingSettingsRow(SyncedRow):
 
 class FoodSettingsRow(SyncedRow):
     goal: FoodGoal
-    base_kcal: Annotated[int, Limit("baseKcal", 500, 10_000)] | None
+    base_kcal: Annotated[int, BASE_KCAL_LIMIT] | None
     last_adjustment_date: LocalDate | None

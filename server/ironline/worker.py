@@ -1,0 +1,25 @@
+"""The production worker: `python -m ironline.worker [Celery worker options]`."""
+
+import sys
+
+import structlog
+
+from ironline.config import load_settings
+from ironline.jobs.celery_app import create_celery_app
+from ironline.jobs.models import JobKind
+from ironline.jobs.runner import JobHandlers
+from ironline.nutrition.tasks import run_food_adjustment_job
+from ironline.request_logging import configure_logging
+
+JOB_HANDLERS: JobHandlers = {
+    JobKind.FOOD_ADJUSTMENT: run_food_adjustment_job,
+}
+
+
+def main() -> None:
+    configure_logging(structlog.processors.JSONRenderer())
+    create_celery_app(load_settings(), JOB_HANDLERS).worker_main(["worker", *sys.argv[1:]])
+
+
+if __name__ == "__main__":
+    main()
