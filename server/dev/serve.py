@@ -23,7 +23,7 @@ def main() -> None:
 
     level = logging.INFO if arguments.verbose else logging.WARNING
     configure_logging(structlog.dev.ConsoleRenderer(colors=False), level)
-    settings = load_dev_settings(public_url=f"http://127.0.0.1:{arguments.port}")
+    settings = load_dev_settings()
     migrate_database(settings.database_url)
     app = create_dev_app(settings)
     if arguments.seed:

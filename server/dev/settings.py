@@ -14,7 +14,6 @@ POSE_PACKAGE_DIRECTORY = SERVER_DIRECTORY.parent / "node_modules" / "@mediapipe"
 def build_default_settings(data_directory: Path) -> dict[str, Any]:
     return {
         "secret_key": "development-secret-that-is-not-for-production",
-        "public_url": "http://127.0.0.1:8000",
         "database_url": f"sqlite:///{data_directory / 'ironline.db'}",
         "redis_url": "redis://127.0.0.1:6379/0",
         "media_directory": data_directory / "media",
@@ -28,9 +27,9 @@ def build_default_settings(data_directory: Path) -> dict[str, Any]:
     }
 
 
-def load_dev_settings(**defaults: Any) -> Settings:
-    """Load the settings, with `defaults` added to those above. `.env` is for production only."""
+def load_dev_settings() -> Settings:
+    """Load the settings without `.env`, which is for production only."""
     DATA_DIRECTORY.mkdir(exist_ok=True)
-    values = build_default_settings(DATA_DIRECTORY) | defaults
+    values = build_default_settings(DATA_DIRECTORY)
     unset_values = {name: value for name, value in values.items() if not os.getenv(name.upper())}
     return Settings(_env_file=None, **unset_values)

@@ -2,12 +2,16 @@
 
 import re
 from pathlib import Path
-from typing import Literal
+from typing import Literal, Self
 
-from pydantic import Field, SecretStr
+from pydantic import Field, FilePath, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
+OAUTH_SETTING_NAMES = {
+    "Google": ["google_client_id", "google_client_secret"],
+    "Apple": ["apple_client_id", "apple_team_id", "apple_key_id", "apple_private_key_file"],
+}
 
 
 class Settings(BaseSettings):
@@ -16,7 +20,6 @@ class Settings(BaseSettings):
     )
 
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
-    public_url: str
     database_url: str
     redis_url: str
     media_directory: Path
@@ -31,13 +34,30 @@ class Settings(BaseSettings):
     smtp_password: SecretStr | None = None
     smtp_sender: str
 
+    public_url: str | None = None
     oauth_app_redirect_pattern: re.Pattern[str] = re.compile("ironline://oauth")
     google_client_id: str | None = None
     google_client_secret: SecretStr | None = None
     apple_client_id: str | None = None
     apple_team_id: str | None = None
     apple_key_id: str | None = None
-    apple_private_key_file: Path | None = None
+    apple_private_key_file: FilePath | None = None
+
+    @property
+    def is_served_over_tls(self) -> bool:
+        return self.public_url is not None and self.public_url.startswith("https://")
+
+    @model_validator(mode="after")
+    def check_oauth_settings(self) -> Self:
+        for provider, names in OAUTH_SETTING_NAMES.items():
+            missing_names = [name.upper() for name in names if getattr(self, name) is None]
+            if len(missing_names) == len(names):
+                continue
+            if missing_names:
+                raise ValueError(f"{provider} sign-in also needs {', '.join(missing_names)}")
+            if not self.is_served_over_tls:
+                raise ValueError(f"{provider} sign-in needs a PUBLIC_URL that starts with https://")
+        return self
 
 
 def load_settings() -> Settings:

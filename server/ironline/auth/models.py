@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, MappedColumn, declared_attr, mapped_column, synonym
 
 from ironline.clock import get_utc_now
@@ -51,42 +51,6 @@ class LoginSession(OwnedModel):
 
     __tablename__ = "login_sessions"
 
-    expires_at: Mapped[datetime]
-
-
-class PasswordResetCode(Base):
-    __tablename__ = "password_reset_codes"
-
-    user_id: Mapped[str] = create_user_id_column(primary_key=True)
-    code_digest: Mapped[str]
-    failed_attempt_count: Mapped[int]
-    expires_at: Mapped[datetime]
-
-
-class OAuthIdentity(Base):
-    __tablename__ = "oauth_identities"
-    __table_args__ = (UniqueConstraint("user_id", "provider"),)
-
-    issuer: Mapped[str] = mapped_column(primary_key=True)
-    subject: Mapped[str] = mapped_column(primary_key=True)
-    user_id: Mapped[str] = create_user_id_column()
-    provider: Mapped[str]
-    # Kept only for a provider that requires revocation when the account is deleted.
-    refresh_token: Mapped[str | None]
-
-
-class OAuthGrant(Base):
-    """A provider's verified answer, held until the app redeems its single-use code."""
-
-    __tablename__ = "oauth_grants"
-
-    code_digest: Mapped[str] = mapped_column(primary_key=True)
-    code_challenge: Mapped[str]
-    provider: Mapped[str]
-    issuer: Mapped[str]
-    subject: Mapped[str]
-    verified_email: Mapped[str | None]
-    refresh_token: Mapped[str | None]
     expires_at: Mapped[datetime]
 
 

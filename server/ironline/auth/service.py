@@ -1,13 +1,21 @@
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from ironline.auth.errors import EmailTakenError, InvalidCredentialsError
+from ironline.auth.errors import AccountDeletedError, EmailTakenError, InvalidCredentialsError
 from ironline.auth.models import User
 from ironline.auth.passwords import hash_password, verify_password
 from ironline.auth.schemas import AuthSession
 from ironline.auth.sessions import open_session
 from ironline.config import Settings
 from ironline.database import Database
+
+
+def load_user(session: Session, user_id: str) -> User:
+    """Return the caller's row, which another request can have deleted since authentication."""
+    user = session.get(User, user_id)
+    if user is None:
+        raise AccountDeletedError("account was deleted")
+    return user
 
 
 def find_user_by_email(session: Session, email: str) -> User | None:

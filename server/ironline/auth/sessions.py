@@ -50,6 +50,18 @@ def revoke_session(session: Session, session_id: str) -> None:
     session.execute(delete(LoginSession).where(LoginSession.id == session_id))
 
 
+def revoke_user_sessions(
+    session: Session, user_id: str, kept_session_id: str | None = None
+) -> list[str]:
+    """Return the ids of the revoked sessions, whose sockets the caller closes after the commit."""
+    statement = (
+        delete(LoginSession)
+        .where(LoginSession.user_id == user_id, LoginSession.id != kept_session_id)
+        .returning(LoginSession.id)
+    )
+    return list(session.scalars(statement))
+
+
 def authenticate_token(database: Database, settings: Settings, token: str) -> Caller:
     """Return who `token` belongs to, or raise InvalidTokenError or AccountDeletedError."""
     caller = _decode_token(settings, token)

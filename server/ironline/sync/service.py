@@ -1,3 +1,4 @@
+from ironline.auth.service import load_user
 from ironline.database import Database
 from ironline.sync.entities import WORKOUT_ENTITIES
 from ironline.sync.pull import pull_changes
@@ -28,7 +29,8 @@ def run_sync(database: Database, user_id: str, request: SyncRequest) -> SyncResp
     results: list[OperationResult] = []
     if request.operations:
         with database.write() as session:
-            results = push_operations(session, user_id, request.operations)
+            user = load_user(session, user_id)
+            results = push_operations(session, user.id, request.operations)
 
     after_version = request.cursor.version if request.cursor else 0
     with database.read() as session:
