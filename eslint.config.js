@@ -40,6 +40,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
       '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       // TypeScript already checks these, and much faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

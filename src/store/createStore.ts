@@ -6,6 +6,8 @@ import type { Services } from '../services/types';
 import { registerClockListeners } from './clock/listeners';
 import { registerPersistenceListeners } from './persistence/listeners';
 import { rootReducer } from './rootReducer';
+import { registerSessionListeners } from './session/listeners';
+import { registerSyncListeners } from './sync/listeners';
 import type { AppDispatch, RootState } from './types';
 
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
@@ -17,6 +19,8 @@ export function createStore(services: Services, preloadedState?: Partial<RootSta
   const { startListening } = listenerMiddleware;
   registerClockListeners(startListening);
   registerPersistenceListeners(startListening);
+  registerSessionListeners(startListening);
+  registerSyncListeners(startListening);
 
   return configureStore({
     reducer: rootReducer,

@@ -4,6 +4,7 @@ import { toLocalDate } from '../../domain/dates';
 import { AccountStorage } from '../persistence/AccountStorage';
 import { attemptWrite } from '../storageStatus/thunks';
 import { appActivityChanged, deviceConnectionChanged } from '../sync/connectionSlice';
+import { selectIsOnline } from '../sync/selectors';
 import { syncNow } from '../sync/thunks';
 import type { AppThunk } from '../types';
 import { sessionClosed } from './actions';
@@ -64,9 +65,11 @@ export function closeSession(
 
 /** Signs out, online or not. Unsynced operations and the active workout wait for this account. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     await dispatch(syncNow());
-    await dispatch(api.endpoints.logOut.initiate(undefined, { track: false }));
+    if (selectIsOnline(getState())) {
+      await dispatch(api.endpoints.logOut.initiate(undefined, { track: false }));
+    }
     await dispatch(closeSession((accountStorage) => accountStorage.clearCache()));
   };
 }

@@ -1,44 +1,34 @@
-import type { SyncRequest, SyncResponse } from '../../api/api.generated';
+import type { SetRow, SyncChange, SyncOperation } from '../../api/api.generated';
 import { calculateE1rmKg } from '../../domain/sets';
-import type { SetEntry, WorkoutSession } from '../../domain/types';
+import type { SetEntry } from '../../domain/types';
 import type { CachedRow } from '../cache/partitions';
 import type { Operation } from '../queue/types';
 
 // Rows travel as they are, except that each set also carries its e1RM, which the phone derives.
+// Neither function casts, so tsc checks the domain's rows against the API's in both directions.
 
-type WireOperation = SyncRequest['operations'][number];
-type WireChange = SyncResponse['changes'][number];
+function addE1rm(set: SetEntry): SetRow {
+  return { ...set, e1rmKg: calculateE1rmKg(set) };
+}
 
-function mapSets(workout: WorkoutSession, mapSet: (set: SetEntry) => SetEntry): WorkoutSession {
-  const exercises = workout.exercises.map((exercise) => ({
+function removeE1rm({ e1rmKg: _e1rmKg, ...set }: SetRow): SetEntry {
+  return set;
+}
+
+export function toWireOperation({ row, ...operation }: Operation): SyncOperation {
+  if (row === null || !('endedAtMs' in row)) return { ...operation, row };
+  const exercises = row.exercises.map((exercise) => ({
     ...exercise,
-    sets: exercise.sets.map(mapSet),
+    sets: exercise.sets.map(addE1rm),
   }));
-  return { ...workout, exercises };
+  return { ...operation, row: { ...row, exercises } };
 }
 
-export function toWireOperation(operation: Operation): WireOperation {
-  if (operation.entity !== 'workout' || operation.row === null) return operation as WireOperation;
-  const row = mapSets(operation.row as WorkoutSession, (set) => ({
-    ...set,
-    e1rmKg: calculateE1rmKg(set),
+export function toCachedRow({ row, ...change }: SyncChange): CachedRow {
+  if (row === null || !('endedAtMs' in row)) return { ...change, row };
+  const exercises = row.exercises.map((exercise) => ({
+    ...exercise,
+    sets: exercise.sets.map(removeE1rm),
   }));
-  return { ...operation, row } as WireOperation;
-}
-
-/** Its return type is what makes tsc compare the domain's rows with the API's. */
-export function toCachedRow(change: WireChange): CachedRow {
-  if (change.entity !== 'workout' || change.row === null) return change;
-  const row = mapSets(
-    change.row,
-    ({ reps, weightKg, assistanceKg, enteredUnit, isWarmup, rpe }) => ({
-      reps,
-      weightKg,
-      assistanceKg,
-      enteredUnit,
-      isWarmup,
-      rpe,
-    }),
-  );
-  return { ...change, row };
+  return { ...change, row: { ...row, exercises } };
 }
