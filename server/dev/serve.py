@@ -7,7 +7,7 @@ import structlog
 import uvicorn
 
 from dev.app import create_dev_app
-from dev.seed import seed_database
+from dev.seed.demo_lifter import seed_demo_lifter
 from dev.settings import load_dev_settings
 from ironline.migrate import migrate_database
 from ironline.request_logging import configure_logging
@@ -27,7 +27,7 @@ def main() -> None:
     migrate_database(settings.database_url)
     app = create_dev_app(settings)
     if arguments.seed:
-        seed_database(app.state.database, settings)
+        seed_demo_lifter(app.state.database, settings)
     uvicorn.run(app, host=arguments.host, port=arguments.port, log_config=None, access_log=False)
 
 
