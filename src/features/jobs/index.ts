@@ -1,1 +1,2 @@
-export {};
+export { JobStatus } from './components/JobStatus';
+export { type Job, useJob } from './hooks/useJob';
