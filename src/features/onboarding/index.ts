@@ -1,1 +1,3 @@
-export const onboardingScreens = {};
+import { OnboardingScreen } from './screens/OnboardingScreen';
+
+export const onboardingScreens = { Onboarding: { component: OnboardingScreen } };

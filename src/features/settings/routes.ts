@@ -1,3 +1,5 @@
 export type SettingsRoutes = {
   Settings: undefined;
+  PersonalDetails: undefined;
+  About: undefined;
 };

@@ -1,0 +1,73 @@
+import { useFormikContext } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SelectField } from '../../../components/common/forms/SelectField';
+import { ListCard } from '../../../components/common/ListCard';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { useServices } from '../../../services/ServicesContext';
+import { changeLanguage, LANGUAGE_OPTIONS } from '../../language';
+import {
+  ExperienceCards,
+  ModeCards,
+  PersonalFields,
+  useUnitOptions,
+  WeeklyTargetRow,
+} from '../../settings';
+import type { OnboardingValues, Step } from '../hooks/useOnboardingForm';
+
+export function StepFields({ step }: { step: Step }): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const language = useLanguage();
+  const unitOptions = useUnitOptions();
+  const { values, setValues } = useFormikContext<OnboardingValues>();
+
+  function changeValues(changes: Partial<OnboardingValues>): void {
+    void setValues({ ...values, ...changes });
+  }
+
+  switch (step) {
+    case 'locale':
+      return (
+        <>
+          <SelectField
+            label={t('settings.language')}
+            options={LANGUAGE_OPTIONS}
+            value={language.code}
+            onChange={(code) => void changeLanguage(services, code)}
+          />
+          <SelectField
+            label={t('settings.units')}
+            options={unitOptions}
+            value={values.units}
+            onChange={(units) => changeValues({ units })}
+          />
+        </>
+      );
+    case 'personal':
+      return <PersonalFields />;
+    case 'experience':
+      return (
+        <ExperienceCards
+          value={values.experience}
+          onChange={(experience) => changeValues({ experience })}
+        />
+      );
+    case 'mode':
+      return (
+        <>
+          <ModeCards value={values.mode} onChange={(mode) => changeValues({ mode })} />
+          <ListCard>
+            <WeeklyTargetRow
+              mode={values.mode}
+              preferredDayCount={values.preferredWeeklyDayCount}
+              onChange={(preferredWeeklyDayCount) => changeValues({ preferredWeeklyDayCount })}
+            />
+          </ListCard>
+        </>
+      );
+    case 'gym':
+      return <></>;
+  }
+}
