@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { Skeleton } from '../components/common/Skeleton';
+import { SignOutButton } from '../features/account';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { signOut } from '../store/session/thunks';
 import { selectSyncStatus } from '../store/sync/selectors';
 import { syncNow } from '../store/sync/thunks';
 import { selectAppStage } from './appStage';
@@ -30,12 +29,7 @@ export function LoadingScreen(): ReactElement {
           message={t('account.firstDownloadFailed')}
           action={{ label: t('common.retry'), onPress: () => void dispatch(syncNow()) }}
         >
-          <Button
-            label={t('account.signOut')}
-            variant="ghost"
-            size="medium"
-            onPress={() => void dispatch(signOut())}
-          />
+          <SignOutButton variant="ghost" />
         </EmptyState>
       ) : (
         <Skeleton heights={HOME_CARD_HEIGHTS} />

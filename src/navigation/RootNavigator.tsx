@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
+import { accountScreens } from '../features/account';
 import { authScreens } from '../features/auth';
 import { useProfileLanguage } from '../features/language';
 import { onboardingScreens } from '../features/onboarding';
@@ -14,7 +15,7 @@ import { type ScreenMap, signedInScreens } from './screens';
 const Stack = createNativeStackNavigator<RootRoutes>();
 
 const SCREENS_BY_STAGE = {
-  signedOut: authScreens,
+  signedOut: { ...authScreens, Privacy: accountScreens.Privacy },
   onboarding: onboardingScreens,
   signedIn: signedInScreens,
 } satisfies Record<string, ScreenMap>;
@@ -28,7 +29,7 @@ export function RootNavigator(): ReactElement {
 
   const screens: ScreenMap = SCREENS_BY_STAGE[stage];
   return (
-    <Stack.Navigator key={stage} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
       {Object.entries(screens).map(([name, { component, options }]) => (
         // Object.entries drops the link between a name and its component, which ScreenMap checks.
         <Stack.Screen

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccountRoutes } from '../features/account/routes';
 import type { AnalyticsRoutes } from '../features/analytics/routes';
+import type { AuthRoutes } from '../features/auth/routes';
 import type { BodyRoutes } from '../features/body/routes';
 import type { CrewsRoutes } from '../features/crews/routes';
 import type { ExercisesRoutes } from '../features/exercises/routes';
@@ -12,6 +13,7 @@ import type { FormCheckRoutes } from '../features/formCheck/routes';
 import type { GymLocationRoutes } from '../features/gymLocation/routes';
 import type { HistoryRoutes } from '../features/history/routes';
 import type { ImportRoutes } from '../features/import/routes';
+import type { OnboardingRoutes } from '../features/onboarding/routes';
 import type { PartnersRoutes } from '../features/partners/routes';
 import type { PhotosRoutes } from '../features/photos/routes';
 import type { ProfileRoutes } from '../features/profile/routes';
@@ -31,6 +33,7 @@ export type TabRoutes = {
 
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
   AnalyticsRoutes &
+  AuthRoutes &
   BodyRoutes &
   CrewsRoutes &
   ExercisesRoutes &
@@ -40,6 +43,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   GymLocationRoutes &
   HistoryRoutes &
   ImportRoutes &
+  OnboardingRoutes &
   PartnersRoutes &
   PhotosRoutes &
   ProfileRoutes &

@@ -1,0 +1,64 @@
+import { FormikProvider } from 'formik';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { useRequestPasswordResetMutation } from '../../../api/api.generated';
+import { Button } from '../../../components/common/Button';
+import { PageIntro } from '../../../components/common/PageIntro';
+import { Screen } from '../../../components/common/Screen';
+import { StackHeader } from '../../../components/common/StackHeader';
+import { colors } from '../../../constants/theme';
+import { useCredentialRules } from '../hooks/useCredentialRules';
+import { useRequestForm } from '../hooks/useRequestForm';
+import { EmailField } from './EmailField';
+import { RequestError } from './RequestError';
+import { ResetCodeForm } from './ResetCodeForm';
+
+interface PasswordResetFlowProps {
+  initialEmail: string;
+  /** False while signed in, so that the flow cannot open another account. */
+  isEmailEditable: boolean;
+}
+
+/** Requests a code by email, then takes it with a new password and opens a new session. */
+export function PasswordResetFlow({
+  initialEmail,
+  isEmailEditable,
+}: PasswordResetFlowProps): ReactElement {
+  const { t } = useTranslation();
+  const rules = useCredentialRules();
+  const [requestReset] = useRequestPasswordResetMutation();
+  const [recipient, setRecipient] = useState<string | null>(null);
+  const form = useRequestForm({
+    initialValues: { email: initialEmail },
+    validationSchema: object({ email: rules.email }),
+    sendRequest: async (values) => {
+      const email = values.email.trim();
+      await requestReset({ passwordResetRequest: { email } }).unwrap();
+      setRecipient(email);
+    },
+  });
+
+  if (recipient !== null)
+    return <ResetCodeForm email={recipient} onRequestAgain={() => setRecipient(null)} />;
+
+  return (
+    <FormikProvider value={form}>
+      <Screen accentColor={colors.violet} header={<StackHeader />}>
+        <PageIntro title={t('auth.reset.title')} message={t('auth.reset.message')} />
+        <EmailField
+          readOnly={!isEmailEditable}
+          enterKeyHint="send"
+          onSubmitEditing={() => form.handleSubmit()}
+        />
+        <RequestError error={form.status} />
+        <Button
+          label={t('auth.reset.sendCode')}
+          isLoading={form.isSubmitting}
+          onPress={form.handleSubmit}
+        />
+      </Screen>
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,74 @@
+import { FormikProvider } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+import { useConfirmPasswordResetMutation } from '../../../api/api.generated';
+import { Button } from '../../../components/common/Button';
+import { FormNumberField } from '../../../components/common/forms/FormNumberField';
+import { useToast } from '../../../components/common/overlays/ToastProvider';
+import { PageIntro } from '../../../components/common/PageIntro';
+import { Screen } from '../../../components/common/Screen';
+import { StackHeader } from '../../../components/common/StackHeader';
+import { colors } from '../../../constants/theme';
+import { LIMITS } from '../../../domain/limits.generated';
+import { toAsciiDigits } from '../../../domain/numberInput';
+import { useAppDispatch } from '../../../store/hooks';
+import { openSession } from '../../../store/session/thunks';
+import { useCredentialRules } from '../hooks/useCredentialRules';
+import { useRequestForm } from '../hooks/useRequestForm';
+import { NewPasswordField } from './PasswordField';
+import { RequestError } from './RequestError';
+import { TextLink } from './TextLink';
+
+interface ResetCodeFormProps {
+  email: string;
+  onRequestAgain: () => void;
+}
+
+export function ResetCodeForm({ email, onRequestAgain }: ResetCodeFormProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const rules = useCredentialRules();
+  const [confirmReset] = useConfirmPasswordResetMutation();
+  const codeMessage = t('auth.reset.codeIncomplete');
+  const form = useRequestForm({
+    initialValues: { code: '', newPassword: '' },
+    validationSchema: object({
+      code: string().trim().required(codeMessage).length(LIMITS.resetCode.max, codeMessage),
+      newPassword: rules.newPassword,
+    }),
+    sendRequest: async ({ code, newPassword }) => {
+      const passwordResetConfirmation = { email, code: toAsciiDigits(code.trim()), newPassword };
+      const session = await confirmReset({ passwordResetConfirmation }).unwrap();
+      await dispatch(openSession(session));
+      showToast({ message: t('auth.passwordSaved') });
+    },
+  });
+
+  return (
+    <FormikProvider value={form}>
+      <Screen accentColor={colors.violet} header={<StackHeader onBack={onRequestAgain} />}>
+        <PageIntro
+          title={t('auth.reset.codeTitle')}
+          message={t('auth.reset.codeMessage', { email })}
+        />
+        <FormNumberField
+          name="code"
+          label={t('auth.reset.code')}
+          isInteger
+          autoComplete="one-time-code"
+        />
+        <NewPasswordField name="newPassword" label={t('auth.newPassword')} />
+        <RequestError error={form.status} />
+        <Button
+          label={t('auth.savePassword')}
+          isLoading={form.isSubmitting}
+          onPress={form.handleSubmit}
+        />
+        <TextLink label={t('auth.reset.requestAgain')} onPress={onRequestAgain} />
+      </Screen>
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,5 @@
+export type AuthRoutes = {
+  SignIn: undefined;
+  SignUp: undefined;
+  PasswordReset: { email: string };
+};
