@@ -19,8 +19,8 @@ export function SignInMethods({ account }: { account: Account }): ReactElement {
   const navigation = useNavigation();
   const { data: providers = [] } = useListOauthProvidersQuery();
   const [linkIdentity] = useLinkIdentityMutation();
-  const { startFlow, pendingProviderName, error } = useOauthFlow((oauthGrant) =>
-    linkIdentity({ oauthGrant }).unwrap(),
+  const { startFlow, pendingProviderName, error } = useOauthFlow((oauthProof) =>
+    linkIdentity({ oauthProof }).unwrap(),
   );
 
   return (

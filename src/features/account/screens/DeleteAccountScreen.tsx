@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import {
-  type AccountDeletion,
+  type Reauthentication,
   useDeleteAccountMutation,
   useListOauthProvidersQuery,
 } from '../../../api/api.generated';
@@ -42,7 +42,7 @@ export function DeleteAccountScreen({
   const { data: providers = [] } = useListOauthProvidersQuery();
   const [deleteAccount] = useDeleteAccountMutation();
 
-  async function confirmDeletion(accountDeletion: AccountDeletion): Promise<void> {
+  async function confirmDeletion(reauthentication: Reauthentication): Promise<void> {
     const isConfirmed = await confirm({
       title: t('account.delete.confirmTitle'),
       message: t('account.delete.confirmMessage'),
@@ -50,7 +50,7 @@ export function DeleteAccountScreen({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteAccount({ accountDeletion }).unwrap();
+    await deleteAccount({ reauthentication }).unwrap();
     await dispatch(eraseAccountData());
     showToast({ message: t('account.delete.done') });
   }

@@ -9,6 +9,7 @@ import { PageIntro } from '../../../components/common/PageIntro';
 import { Screen } from '../../../components/common/Screen';
 import { StackHeader } from '../../../components/common/StackHeader';
 import { colors } from '../../../constants/theme';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { useCredentialRules } from '../hooks/useCredentialRules';
 import { useRequestForm } from '../hooks/useRequestForm';
 import { EmailField } from './EmailField';
@@ -28,6 +29,7 @@ export function PasswordResetFlow({
 }: PasswordResetFlowProps): ReactElement {
   const { t } = useTranslation();
   const rules = useCredentialRules();
+  const language = useLanguage();
   const [requestReset] = useRequestPasswordResetMutation();
   const [recipient, setRecipient] = useState<string | null>(null);
   const form = useRequestForm({
@@ -35,7 +37,7 @@ export function PasswordResetFlow({
     validationSchema: object({ email: rules.email }),
     sendRequest: async (values) => {
       const email = values.email.trim();
-      await requestReset({ passwordResetRequest: { email } }).unwrap();
+      await requestReset({ passwordResetRequest: { email, language: language.code } }).unwrap();
       setRecipient(email);
     },
   });

@@ -15,8 +15,8 @@ export function SocialSignIn(): ReactElement {
   const dispatch = useAppDispatch();
   const { data: providers = [] } = useListOauthProvidersQuery();
   const [exchangeCode] = useExchangeOauthCodeMutation();
-  const { startFlow, pendingProviderName, error } = useOauthFlow(async (oauthGrant) => {
-    await dispatch(openSession(await exchangeCode({ oauthGrant }).unwrap()));
+  const { startFlow, pendingProviderName, error } = useOauthFlow(async (oauthProof) => {
+    await dispatch(openSession(await exchangeCode({ oauthProof }).unwrap()));
   });
 
   return (

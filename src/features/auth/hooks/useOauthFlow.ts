@@ -1,18 +1,18 @@
 import { useState } from 'react';
 
-import type { OauthGrant } from '../../../api/api.generated';
+import type { OauthProof } from '../../../api/api.generated';
 import { useServices } from '../../../services/ServicesContext';
-import { requestOauthGrant } from '../oauthGrant';
+import { requestOauthProof } from '../oauthProof';
 
 interface OauthFlow {
   startFlow: (providerName: string) => Promise<void>;
   /** The provider whose flow is running. */
   pendingProviderName: string | null;
-  /** Why the last flow or `redeemGrant` failed. Cancelling is not a failure. */
+  /** Why the last flow or `redeemProof` failed. Cancelling is not a failure. */
   error: unknown;
 }
 
-export function useOauthFlow(redeemGrant: (grant: OauthGrant) => Promise<unknown>): OauthFlow {
+export function useOauthFlow(redeemProof: (proof: OauthProof) => Promise<unknown>): OauthFlow {
   const services = useServices();
   const [pendingProviderName, setPendingProviderName] = useState<string | null>(null);
   const [error, setError] = useState<unknown>();
@@ -22,8 +22,8 @@ export function useOauthFlow(redeemGrant: (grant: OauthGrant) => Promise<unknown
     setPendingProviderName(providerName);
     setError(undefined);
     try {
-      const grant = await requestOauthGrant(services, providerName);
-      if (grant) await redeemGrant(grant);
+      const proof = await requestOauthProof(services, providerName);
+      if (proof) await redeemProof(proof);
     } catch (flowError) {
       setError(flowError);
     } finally {

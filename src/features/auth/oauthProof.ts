@@ -1,14 +1,14 @@
-import type { OauthGrant } from '../../api/api.generated';
+import type { OauthProof } from '../../api/api.generated';
 import type { Services } from '../../services/types';
 
 /**
  * Runs the server's OAuth flow in the system browser. Resolves to the single-use code with its PKCE
  * verifier, or to null when the user cancels.
  */
-export async function requestOauthGrant(
+export async function requestOauthProof(
   { apiUrl, authBrowser }: Services,
   providerName: string,
-): Promise<OauthGrant | null> {
+): Promise<OauthProof | null> {
   const { verifier, challenge } = await authBrowser.createPkcePair();
   const query = new URLSearchParams({
     codeChallenge: challenge,

@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+
+import { t } from './translate';
+
+export function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function fillField(page: Page, label: string, text: string): Promise<void> {
+  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+/** Opens Settings from any tab, and then the row that leads to `route`. */
+export async function openSettings(page: Page, route?: string): Promise<void> {
+  await page.getByTestId('tab-Profile').click();
+  await pressButton(page, t('settings.title'));
+  if (route) await page.getByTestId(`settings-${route}`).click();
+}
+
+export async function signIn(page: Page, email: string, password: string): Promise<void> {
+  await fillField(page, t('auth.email'), email);
+  await fillField(page, t('auth.password'), password);
+  await pressButton(page, t('auth.signIn'));
+}
