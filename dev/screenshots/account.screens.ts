@@ -11,7 +11,7 @@ function goBack(page: Page): Promise<void> {
 test('signed out', async ({ openApp }) => {
   const { page } = await openApp(null);
   await expect(
-    page.getByRole('button', { name: t('auth.continueWith', { provider: 'Local' }) }),
+    page.getByRole('button', { name: t('auth.continueWith', { provider: 'Local ID' }) }),
   ).toBeVisible();
   await capture(page, 'auth-sign-in');
 

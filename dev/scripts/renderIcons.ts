@@ -3,7 +3,7 @@ import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
 import { colors } from '../../src/constants/theme';
-import { findChromium } from '../../test/e2e/support/baseConfig';
+import { baseConfig } from '../../test/e2e/support/baseConfig';
 
 const WHITE_SILHOUETTE = 'filter: brightness(0) invert(1)';
 const ICON_BACKGROUND = `background: linear-gradient(160deg, #38345A, ${colors.page} 75%)`;
@@ -19,7 +19,7 @@ const IMAGES = [
 
 async function renderIcons(): Promise<void> {
   const logoSvg = readFileSync('assets/logo.svg', 'utf8');
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(baseConfig.use.launchOptions);
   const page = await browser.newPage();
   for (const { name, sizePx, logoPercent, style } of IMAGES) {
     await page.setViewportSize({ width: sizePx, height: sizePx });
