@@ -10,19 +10,19 @@ from ironline.partners.geography import (
 )
 
 
-def test_distance_from_lisbon_to_porto() -> None:
+def test_distance_from_lisbon_to_porto():
     distance_km = calculate_distance_km(Coordinates(38.72, -9.14), Coordinates(41.15, -8.61))
 
     assert distance_km == pytest.approx(274, abs=0.5)
 
 
-def test_distance_across_the_antimeridian_is_the_short_arc() -> None:
+def test_distance_across_the_antimeridian_is_the_short_arc():
     distance_km = calculate_distance_km(Coordinates(0, 179.95), Coordinates(0, -179.95))
 
     assert distance_km == pytest.approx(11.1, abs=0.05)
 
 
-def test_same_gym_is_reported_as_1_km() -> None:
+def test_same_gym_is_reported_as_1_km():
     assert round_distance_km(0) == 1
 
 
@@ -34,8 +34,8 @@ def test_same_gym_is_reported_as_1_km() -> None:
     longitude_offset=st.floats(-0.5, 0.5),
 )
 def test_bounding_box_contains_every_point_within_the_radius(
-    latitude: float, longitude: float, latitude_offset: float, longitude_offset: float
-) -> None:
+    latitude, longitude, latitude_offset, longitude_offset
+):
     center = Coordinates(latitude, longitude)
     point = Coordinates(
         max(-90, min(90, latitude + latitude_offset)),
