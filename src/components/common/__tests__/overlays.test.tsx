@@ -31,7 +31,9 @@ function UndoableAction({ onUndo }: { onUndo: () => void }) {
 
 function pressButton(name: string): Promise<void> {
   const button = screen.getByRole('button', { name });
-  return act(async () => fireEvent.press(button));
+  return act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 beforeEach(() => jest.useFakeTimers());
