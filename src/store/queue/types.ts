@@ -25,6 +25,10 @@ export interface QueueEntry {
   rejection: Rejection | null;
 }
 
+export interface RejectedEntry extends QueueEntry {
+  rejection: Rejection;
+}
+
 export interface QueueUpdate {
   updatedEntries: QueueEntry[];
   removedEntries: QueueEntry[];

@@ -41,3 +41,7 @@ export interface RowState {
 export function getRowKey({ entity, rowId }: Pick<RowState, 'entity' | 'rowId'>): string {
   return `${entity}/${rowId}`;
 }
+
+export function isWorkout(row: Row | null): row is WorkoutSession {
+  return row !== null && 'endedAtMs' in row;
+}

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { getLatestEntries, isPending, isUserData } from '../queue/entries';
+import type { RejectedEntry } from '../queue/types';
 import { selectHasUnreadableData } from '../storageStatus/storageStatusSlice';
 import type { RootState } from '../types';
 
@@ -30,7 +31,7 @@ export const selectPendingCount = createSelector(
 
 /** The rejected operations that the user has not corrected yet. */
 export const selectRejectedEntries = createSelector([selectLatestEntries], (entries) =>
-  entries.filter((entry) => entry.rejection !== null),
+  entries.filter((entry): entry is RejectedEntry => entry.rejection !== null),
 );
 
 export type SyncStatus = 'synced' | 'syncing' | 'offline' | 'retrying' | 'paused' | 'rejected';
@@ -41,4 +42,8 @@ export function selectSyncStatus(state: RootState): SyncStatus {
   if (!selectIsOnline(state)) return 'offline';
   if (state.sync.failureCount > 0) return 'retrying';
   return selectPendingCount(state) > 0 || !selectHasCompletedPull(state) ? 'syncing' : 'synced';
+}
+
+export function selectIsRowRejected(state: RootState, rowId: string): boolean {
+  return selectRejectedEntries(state).some(({ operation }) => operation.rowId === rowId);
 }

@@ -3,6 +3,7 @@ import { calculateE1rmKg } from '../../domain/sets';
 import type { SetEntry } from '../../domain/types';
 import type { CachedRow } from '../cache/partitions';
 import type { Operation } from '../queue/types';
+import { isWorkout } from '../rows/entities';
 
 // Rows travel as they are, except that each set also carries its e1RM, which the phone derives.
 // Neither function casts, so tsc checks the domain's rows against the API's in both directions.
@@ -16,7 +17,7 @@ function removeE1rm({ e1rmKg: _e1rmKg, ...set }: SetRow): SetEntry {
 }
 
 export function toWireOperation({ row, ...operation }: Operation): SyncOperation {
-  if (row === null || !('endedAtMs' in row)) return { ...operation, row };
+  if (!isWorkout(row)) return { ...operation, row };
   const exercises = row.exercises.map((exercise) => ({
     ...exercise,
     sets: exercise.sets.map(addE1rm),

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/common/AppText';
+import { colors, radii, spacing } from '../../../constants/theme';
+import type { WorkoutSession } from '../../../domain/types';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useWorkoutSummaryText } from '../../../i18n/useWorkoutSummaryText';
+import { useAppSelector } from '../../../store/hooks';
+import { selectUnits } from '../../../store/rows/selectors';
+import { useExerciseName } from '../../exercises';
+
+interface WorkoutVersionProps {
+  label: string;
+  workout: WorkoutSession;
+}
+
+/** One side of a conflict, in enough detail to see how it differs from the other. */
+export function WorkoutVersion({ label, workout }: WorkoutVersionProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatSetWeight } = useFormatters();
+  const getExerciseName = useExerciseName();
+  const units = useAppSelector(selectUnits);
+  const getSummaryText = useWorkoutSummaryText(units);
+
+  return (
+    <View style={styles.version}>
+      <AppText variant="captionStrong" color={colors.violet}>
+        {label}
+      </AppText>
+      <View>
+        <AppText variant="detailStrong">
+          {[workout.name || t('terms.untitledWorkout'), formatDate(workout.date)].join(' · ')}
+        </AppText>
+        <AppText variant="caption" color={colors.textSecondary}>
+          {[getSummaryText(workout), workout.notes].join('\n').trim()}
+        </AppText>
+      </View>
+      {workout.exercises.map(({ exerciseId, notes, sets }, index) => (
+        <View key={index}>
+          <AppText variant="caption">{getExerciseName(exerciseId)}</AppText>
+          <AppText variant="caption" color={colors.textSecondary}>
+            {[sets.map((set) => `${formatSetWeight(set, units)} × ${set.reps}`).join(' · '), notes]
+              .join('\n')
+              .trim()}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  version: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.field,
+    backgroundColor: colors.raised,
+  },
+});
