@@ -28,6 +28,10 @@ export function toRoutineExercises(workout: WorkoutSession): RoutineExercise[] {
   });
 }
 
+export function countRoutineSets(exercises: readonly RoutineExercise[]): number {
+  return exercises.reduce((setCount, exercise) => setCount + exercise.setCount, 0);
+}
+
 /** Returns the routine after the one last trained, wrapping around, or the first one. */
 export function findNextRoutine(
   routines: readonly Routine[],

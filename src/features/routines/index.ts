@@ -1,1 +1,9 @@
-export const routinesScreens = {};
+import { RoutineEditorScreen } from './screens/RoutineEditorScreen';
+import { StarterProgramsScreen } from './screens/StarterProgramsScreen';
+
+export { RoutineList } from './components/RoutineList';
+
+export const routinesScreens = {
+  RoutineEditor: { component: RoutineEditorScreen },
+  StarterPrograms: { component: StarterProgramsScreen },
+};
