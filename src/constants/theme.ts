@@ -9,6 +9,8 @@ export function withOpacity(hexColor: string, opacity: number): string {
 export const colors = {
   page: '#0D0D0F',
   card: '#18191B',
+  /** The card color for use on a gradient or a sheet. */
+  cardTranslucent: withOpacity(WHITE, 0.05),
   raised: '#242526',
   control: withOpacity(WHITE, 0.1),
   border: withOpacity(WHITE, 0.08),

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.card,
-    backgroundColor: colors.card,
+    backgroundColor: colors.cardTranslucent,
   },
   selected: { borderColor: colors.primary },
 });

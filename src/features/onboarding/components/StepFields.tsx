@@ -1,9 +1,11 @@
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { Card } from '../../../components/common/Card';
 import { SelectField } from '../../../components/common/forms/SelectField';
-import { ListCard } from '../../../components/common/ListCard';
+import { colors, spacing } from '../../../constants/theme';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useServices } from '../../../services/ServicesContext';
 import { changeLanguage, LANGUAGE_OPTIONS } from '../../language';
@@ -58,16 +60,20 @@ export function StepFields({ step }: { step: Step }): ReactElement {
       return (
         <>
           <ModeCards value={values.mode} onChange={(mode) => changeValues({ mode })} />
-          <ListCard>
+          <Card style={styles.targetCard}>
             <WeeklyTargetRow
               mode={values.mode}
               preferredDayCount={values.preferredWeeklyDayCount}
               onChange={(preferredWeeklyDayCount) => changeValues({ preferredWeeklyDayCount })}
             />
-          </ListCard>
+          </Card>
         </>
       );
     case 'gym':
       return <></>;
   }
 }
+
+const styles = StyleSheet.create({
+  targetCard: { paddingVertical: spacing.xs, backgroundColor: colors.cardTranslucent },
+});
