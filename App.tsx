@@ -11,6 +11,7 @@ import { Provider } from 'react-redux';
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { OverlayProviders } from './src/components/common/overlays/OverlayProviders';
 import { colors } from './src/constants/theme';
+import { StorageErrorBanner } from './src/features/sync';
 import { navigationTheme } from './src/navigation/navigationTheme';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { useAppStartup } from './src/navigation/useAppStartup';
@@ -46,6 +47,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
                   <OverlayProviders>
                     <RootNavigator />
                   </OverlayProviders>
+                  <StorageErrorBanner />
                 </NavigationContainer>
               </ErrorBoundary>
             </Provider>

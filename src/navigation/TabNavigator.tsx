@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { Screen } from '../components/common/Screen';
+import { LogScreen } from '../features/history';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -22,7 +23,7 @@ export function TabNavigator(): ReactElement {
       )}
     >
       <Tabs.Screen name="Home" component={EmptyTab} />
-      <Tabs.Screen name="Log" component={EmptyTab} />
+      <Tabs.Screen name="Log" component={LogScreen} />
       <Tabs.Screen name="Analytics" component={EmptyTab} />
       <Tabs.Screen name="Social" component={EmptyTab} />
       <Tabs.Screen name="Profile" component={EmptyTab} />
