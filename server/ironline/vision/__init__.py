@@ -1,0 +1,1 @@
+"""Pose estimation and measurements. Imports neither FastAPI nor the database."""

@@ -1,0 +1,81 @@
+"""BlazePose's landmark model, which locates the joints of the person in a region."""
+
+from dataclasses import dataclass
+from pathlib import Path
+from typing import Literal
+
+import numpy as np
+from PIL import Image
+
+from ironline.vision.network import Network, apply_sigmoid
+from ironline.vision.pose import LANDMARK_COUNT, FloatArray, Pose
+from ironline.vision.region import Region
+
+ModelVariant = Literal["full", "heavy"]
+
+INPUT_SIZE = 256
+MIN_PRESENCE = 0.5
+HIP_CENTER_INDEX = 33
+BODY_TOP_INDEX = 34
+HEATMAP_RADIUS = 3
+MIN_HEATMAP_CONFIDENCE = 0.5
+
+
+@dataclass(frozen=True)
+class PoseEstimate:
+    pose: Pose
+    presence: float
+    next_region: Region
+    """Where to look for the same person in the next frame."""
+    mask_logits: FloatArray
+    """Shape (256, 256), across `region`; positive on the person."""
+    region: Region
+
+
+def refine_points(unit_points: FloatArray, heatmap_logits: FloatArray) -> FloatArray:
+    """Moves each point to the centroid of its heatmap nearby, which is steadier."""
+    heatmap_size = len(heatmap_logits)
+    refined_points = unit_points.copy()
+    for index, (column, row) in enumerate((unit_points * heatmap_size).astype(int)):
+        if not (0 <= column < heatmap_size and 0 <= row < heatmap_size):
+            continue
+        top, left = max(row - HEATMAP_RADIUS, 0), max(column - HEATMAP_RADIUS, 0)
+        weights = apply_sigmoid(
+            heatmap_logits[
+                top : row + HEATMAP_RADIUS + 1, left : column + HEATMAP_RADIUS + 1, index
+            ]
+        )
+        if weights.max() < MIN_HEATMAP_CONFIDENCE:
+            continue
+        rows, columns = np.indices(weights.shape)
+        centroid = np.array([(columns * weights).sum(), (rows * weights).sum()]) / weights.sum()
+        refined_points[index] = (centroid + np.array([left, top])) / heatmap_size
+    return refined_points
+
+
+class PoseLandmarker:
+    def __init__(self, model_directory: Path, variant: ModelVariant) -> None:
+        self._network = Network(model_directory / f"pose_landmark_{variant}.tflite")
+
+    def estimate_pose(self, image: Image.Image, region: Region) -> PoseEstimate | None:
+        """Returns None when `region` holds no person."""
+        landmarks, presence, mask_logits, heatmap_logits, world_landmarks = (
+            self._network.run_inference(region.crop_image(image, INPUT_SIZE))
+        )
+        if presence[0] < MIN_PRESENCE:
+            return None
+
+        # A landmark is x, y, z, visibility and presence.
+        landmarks = landmarks.reshape(-1, 5)
+        points = region.project_points(refine_points(landmarks[:, :2] / INPUT_SIZE, heatmap_logits))
+        is_in_image = ((points >= 0) & (points <= image.size)).all(axis=1)
+        visibility = apply_sigmoid(landmarks[:, 3]) * is_in_image
+        world_points = world_landmarks.reshape(-1, 3)[:LANDMARK_COUNT]
+        world_points[:, :2] = world_points[:, :2] @ region.get_rotation_matrix().T
+        return PoseEstimate(
+            pose=Pose(points[:LANDMARK_COUNT], world_points, visibility[:LANDMARK_COUNT]),
+            presence=float(presence[0]),
+            next_region=Region.from_body_axis(points[HIP_CENTER_INDEX], points[BODY_TOP_INDEX]),
+            mask_logits=mask_logits[:, :, 0],
+            region=region,
+        )

@@ -1,0 +1,82 @@
+"""Rep counting. A rep is one completed lifting phase."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from ironline.vision.movements import Movement
+from ironline.vision.phases import Phase, find_phases
+from ironline.vision.pose import FloatArray
+from ironline.vision.track import PoseTrack
+
+MIN_LIFTING_SECONDS = 0.2
+MIN_VISIBLE_SHARE = 0.6
+# Shares of the set's typical travel.
+MIN_TRAVEL_SHARE = 0.45
+MIN_CUT_OFF_TRAVEL_SHARE = 0.65
+MAX_LOWERING_TRAVEL_SHARE = 1.4
+
+
+@dataclass(frozen=True)
+class Rep:
+    number: int
+    lifting: Phase
+    lowering: Phase | None
+    """None when the video does not show all of it."""
+    bottom_indices: slice
+    """The turn or pause before the lifting phase."""
+    top_indices: slice
+    """The turn or pause after the lifting phase."""
+
+
+def is_lifting_phase(track: PoseTrack, movement: Movement, phase: Phase) -> bool:
+    visible_share = track.check_visibility(*movement.tracked_joints)[phase.indices].mean()
+    return (
+        phase.travel > 0
+        and phase.duration_seconds >= MIN_LIFTING_SECONDS
+        and visible_share >= MIN_VISIBLE_SHARE
+        and movement.is_rep(track, phase)
+    )
+
+
+def measure_typical_travel(track: PoseTrack, movement: Movement, heights: FloatArray) -> float:
+    phases = find_phases(heights, movement.min_travel, ends_at_pause=movement.includes_walking)
+    travels = [phase.travel for phase in phases if is_lifting_phase(track, movement, phase)]
+    return float(np.percentile(travels, 60, method="higher")) if travels else 0
+
+
+def is_matching_lowering(track: PoseTrack, lowering: Phase, lifting: Phase) -> bool:
+    travel_share = -lowering.travel / lifting.travel
+    is_similar = MIN_CUT_OFF_TRAVEL_SHARE <= travel_share <= MAX_LOWERING_TRAVEL_SHARE
+    return is_similar and not lowering.is_cut_off and track.is_continuous(lowering.indices)
+
+
+def find_reps(track: PoseTrack, movement: Movement) -> list[Rep]:
+    heights = movement.measure_heights(track)
+    typical_travel = measure_typical_travel(track, movement, heights)
+    # The second pass ignores movements that are small for this set, such as a sticking point.
+    min_travel = max(movement.min_travel, MIN_TRAVEL_SHARE * typical_travel)
+    phases = find_phases(heights, min_travel, ends_at_pause=movement.includes_walking)
+
+    reps: list[Rep] = []
+    for index, phase in enumerate(phases):
+        is_partial = phase.is_cut_off and phase.travel < MIN_CUT_OFF_TRAVEL_SHARE * typical_travel
+        if is_partial or not is_lifting_phase(track, movement, phase):
+            continue
+        previous = phases[index - 1] if index > 0 else None
+        following = phases[index + 1] if index + 1 < len(phases) else None
+        lowering = previous if movement.starts_with_lowering else following
+        if lowering and not is_matching_lowering(track, lowering, phase):
+            lowering = None
+        reps.append(
+            Rep(
+                number=len(reps) + 1,
+                lifting=phase,
+                lowering=lowering,
+                bottom_indices=slice(previous.end_index if previous else 0, phase.start_index + 1),
+                top_indices=slice(
+                    phase.end_index, following.start_index + 1 if following else len(heights)
+                ),
+            )
+        )
+    return reps
