@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from statistics import median
 
+from ironline.enums import TrackedLift
 from ironline.vision.measurements import Measurement, RepContext
 from ironline.vision.movements import MOVEMENTS
 from ironline.vision.reps import Rep, find_reps
@@ -12,7 +13,6 @@ from ironline.vision.results import (
     Fix,
     FormAnalysis,
     KeyFrame,
-    Lift,
     SkippedCheck,
     SkipReason,
     UnclearReason,
@@ -70,7 +70,7 @@ def apply_rule(
     return rule.code
 
 
-def analyze_poses(timed_poses: Sequence[TimedPose], lift: Lift) -> FormAnalysis:
+def analyze_poses(timed_poses: Sequence[TimedPose], lift: TrackedLift) -> FormAnalysis:
     if len(timed_poses) < MIN_POSE_COUNT:
         return FormAnalysis(UnclearReason.NO_PERSON)
     track = PoseTrack.from_poses(timed_poses)

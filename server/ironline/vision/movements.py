@@ -5,9 +5,9 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from ironline.enums import TrackedLift
 from ironline.vision.phases import Phase
 from ironline.vision.pose import FloatArray, Joint
-from ironline.vision.results import Lift
 from ironline.vision.track import PoseTrack
 
 # In torso lengths.
@@ -108,7 +108,7 @@ def is_row(track: PoseTrack, phase: Phase) -> bool:
 
 
 MOVEMENTS = {
-    Lift.SQUAT: Movement(
+    TrackedLift.SQUAT: Movement(
         measure_heights=measure_trunk_heights,
         min_travel=0.25,
         is_rep=is_squat,
@@ -116,21 +116,21 @@ MOVEMENTS = {
         starts_with_lowering=True,
         includes_walking=True,
     ),
-    Lift.DEADLIFT: Movement(
+    TrackedLift.DEADLIFT: Movement(
         measure_heights=measure_shoulder_heights,
         min_travel=0.35,
         is_rep=is_deadlift,
         tracked_joints=(Joint.HIP,),
         includes_walking=True,
     ),
-    Lift.BENCH: Movement(
+    TrackedLift.BENCH: Movement(
         measure_heights=measure_hand_heights,
         min_travel=0.22,
         is_rep=is_bench_press,
         starts_with_lowering=True,
     ),
-    Lift.ROW: Movement(measure_heights=measure_hand_heights, min_travel=0.17, is_rep=is_row),
-    Lift.OVERHEAD_PRESS: Movement(
+    TrackedLift.ROW: Movement(measure_heights=measure_hand_heights, min_travel=0.17, is_rep=is_row),
+    TrackedLift.OVERHEAD_PRESS: Movement(
         measure_heights=measure_press_heights, min_travel=0.3, is_rep=is_press
     ),
 }

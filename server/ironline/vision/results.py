@@ -6,14 +6,6 @@ from enum import StrEnum
 from ironline.vision.pose import Joint, Pose
 
 
-class Lift(StrEnum):
-    BENCH = "bench"
-    DEADLIFT = "deadlift"
-    SQUAT = "squat"
-    ROW = "row"
-    OVERHEAD_PRESS = "overhead_press"
-
-
 class CameraView(StrEnum):
     SIDE = "side"
     FRONT = "front"

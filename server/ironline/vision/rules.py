@@ -4,10 +4,11 @@ import math
 from collections.abc import Callable
 from dataclasses import dataclass
 
+from ironline.enums import TrackedLift
 from ironline.vision import measurements
 from ironline.vision.measurements import Measurement, RepContext
 from ironline.vision.pose import Joint
-from ironline.vision.results import CameraView, FaultCode, Lift
+from ironline.vision.results import CameraView, FaultCode
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -140,9 +141,9 @@ UNCONTROLLED_DESCENT = Rule(
 
 COMMON_RULES = (SHRINKING_RANGE, UNCONTROLLED_DESCENT)
 RULES = {
-    Lift.SQUAT: (SHALLOW_DEPTH, KNEES_INWARD, HIPS_RISE_FIRST, *COMMON_RULES),
-    Lift.DEADLIFT: (BENT_ARMS, NO_HIP_LOCKOUT, HIPS_RISE_FIRST, *COMMON_RULES),
-    Lift.BENCH: (NO_BENCH_LOCKOUT, *COMMON_RULES),
-    Lift.ROW: (TRUNK_SWING, SHORT_PULL, *COMMON_RULES),
-    Lift.OVERHEAD_PRESS: (NO_PRESS_LOCKOUT, LEAN_BACK, KNEE_DIP, *COMMON_RULES),
+    TrackedLift.SQUAT: (SHALLOW_DEPTH, KNEES_INWARD, HIPS_RISE_FIRST, *COMMON_RULES),
+    TrackedLift.DEADLIFT: (BENT_ARMS, NO_HIP_LOCKOUT, HIPS_RISE_FIRST, *COMMON_RULES),
+    TrackedLift.BENCH: (NO_BENCH_LOCKOUT, *COMMON_RULES),
+    TrackedLift.ROW: (TRUNK_SWING, SHORT_PULL, *COMMON_RULES),
+    TrackedLift.OVERHEAD_PRESS: (NO_PRESS_LOCKOUT, LEAN_BACK, KNEE_DIP, *COMMON_RULES),
 }

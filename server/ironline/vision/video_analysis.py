@@ -2,9 +2,10 @@
 
 from pathlib import Path
 
+from ironline.enums import TrackedLift
 from ironline.vision.form_analysis import analyze_poses
 from ironline.vision.pose_models import PoseModels
-from ironline.vision.results import FormAnalysis, Lift
+from ironline.vision.results import FormAnalysis
 from ironline.vision.track import SAMPLES_PER_SECOND, TimedPose
 from ironline.vision.tracker import LifterTracker
 from ironline.vision.video import read_frames, read_metadata
@@ -14,10 +15,10 @@ ANALYSIS_MAX_SIDE = 640
 MAX_FRAME_COUNT = 360
 
 
-def estimate_poses(path: Path, lift: Lift, models: PoseModels) -> list[TimedPose]:
+def estimate_poses(path: Path, lift: TrackedLift, models: PoseModels) -> list[TimedPose]:
     duration_seconds = max(read_metadata(path).duration_seconds, 1)
     frames_per_second = min(SAMPLES_PER_SECOND, MAX_FRAME_COUNT / duration_seconds)
-    tracker = LifterTracker(models.detector, models.landmarker, is_lying=lift is Lift.BENCH)
+    tracker = LifterTracker(models.detector, models.landmarker, is_lying=lift is TrackedLift.BENCH)
     return [
         (frame.time_seconds, pose)
         for frame in read_frames(path, frames_per_second, ANALYSIS_MAX_SIDE)
@@ -25,6 +26,6 @@ def estimate_poses(path: Path, lift: Lift, models: PoseModels) -> list[TimedPose
     ]
 
 
-def analyze_video(path: Path, lift: Lift, models: PoseModels) -> FormAnalysis:
+def analyze_video(path: Path, lift: TrackedLift, models: PoseModels) -> FormAnalysis:
     """Raises InvalidVideoError when `path` cannot be decoded."""
     return analyze_poses(estimate_poses(path, lift, models), lift)

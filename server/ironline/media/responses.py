@@ -1,0 +1,15 @@
+from pathlib import Path
+
+from fastapi.responses import FileResponse
+
+from ironline.errors import NotFoundError
+
+# `private` keeps the file out of shared caches; a media URL's content never changes.
+MEDIA_HEADERS = {"Cache-Control": "private, max-age=86400", "X-Content-Type-Options": "nosniff"}
+
+
+def build_media_response(path: Path) -> FileResponse:
+    """The response honors range requests, which video players need in order to seek."""
+    if not path.is_file():
+        raise NotFoundError(f"media file {path.name} does not exist")
+    return FileResponse(path, headers=MEDIA_HEADERS)
