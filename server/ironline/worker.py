@@ -5,14 +5,18 @@ import sys
 import structlog
 
 from ironline.config import load_settings
+from ironline.form_checks.tasks import run_form_check_job
 from ironline.jobs.celery_app import create_celery_app
 from ironline.jobs.models import JobKind
 from ironline.jobs.runner import JobHandlers
 from ironline.nutrition.tasks import run_food_adjustment_job
+from ironline.photos.tasks import run_photo_notes_job
 from ironline.request_logging import configure_logging
 
 JOB_HANDLERS: JobHandlers = {
     JobKind.FOOD_ADJUSTMENT: run_food_adjustment_job,
+    JobKind.FORM_CHECK: run_form_check_job,
+    JobKind.PHOTO_NOTES: run_photo_notes_job,
 }
 
 

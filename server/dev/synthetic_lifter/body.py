@@ -36,7 +36,7 @@ def locate_joints(posture: Posture) -> FloatArray:
 
     def step(length: float, degrees: float, vertical_sign: int = 1) -> FloatArray:
         radians = math.radians(degrees)
-        return length * np.array([0, vertical_sign * math.cos(radians), math.sin(radians)])
+        return np.multiply(length, [0, vertical_sign * math.cos(radians), math.sin(radians)])
 
     ankle = np.array([0, 0.07, 0])
     knee = ankle + step(0.42, posture.shin)

@@ -5,6 +5,7 @@ from PIL import Image, ImageDraw
 
 from dev.synthetic_lifter.body import (
     FLOOR_Y,
+    FRONT_YAW_DEGREES,
     IMAGE_SIZE,
     PIXELS_PER_METER,
     Posture,
@@ -13,6 +14,7 @@ from dev.synthetic_lifter.body import (
 from ironline.vision.pose import NOSE_INDEX, FloatArray, Joint, Pose
 
 SCALE = 2
+PORTRAIT_MARGIN = 80
 WALL, FLOOR, SHIRT, SHORTS = "#8D949C", "#4B4E54", "#2B6CB0", "#20242B"
 SKIN, FAR_SKIN, HAIR, LIPS, SHOE = "#E2AE88", "#C8936F", "#35241A", "#A5524A", "#F2F2F2"
 
@@ -36,7 +38,7 @@ class Canvas:
 
 
 def offset_point(point: FloatArray, right_meters: float, down_meters: float) -> FloatArray:
-    return point + np.array([right_meters, down_meters]) * PIXELS_PER_METER
+    return np.add(point, (right_meters * PIXELS_PER_METER, down_meters * PIXELS_PER_METER))
 
 
 def draw_leg(canvas: Canvas, pose: Pose, side: int, skin: str, facing: float) -> None:
@@ -60,7 +62,9 @@ def draw_arm(canvas: Canvas, pose: Pose, side: int, skin: str) -> None:
 
 def draw_head(canvas: Canvas, pose: Pose, facing: float) -> None:
     center = pose.get_center(Joint.EAR)
-    canvas.draw_limb(pose.get_center(Joint.SHOULDER), center, (0.1, 0.1), FAR_SKIN)
+    canvas.draw_limb(
+        (3 * pose.get_center(Joint.SHOULDER) + center) / 4, center, (0.1, 0.1), FAR_SKIN
+    )
     canvas.draw_disc(offset_point(center, -0.015 * facing, -0.035), 0.19, HAIR)
     chin = offset_point(center, 0.035 * facing, 0.05)
     canvas.draw_limb(offset_point(center, 0.015 * facing, -0.01), chin, (0.16, 0.12), SKIN)
@@ -90,9 +94,21 @@ def draw_lifter(posture: Posture, yaw_degrees: float) -> Image.Image:
     draw_arm(canvas, pose, far_side, far_skin)
     draw_leg(canvas, pose, far_side, far_skin, facing)
     draw_leg(canvas, pose, near_side, SKIN, facing)
-    canvas.draw_limb(*pose.points[Joint.HIP.indices], (0.2, 0.2), SHORTS)
+    canvas.draw_limb(pose.points[Joint.HIP], pose.points[Joint.HIP + 1], (0.2, 0.2), SHORTS)
     canvas.draw_limb(waist, chest, (posture.waist_meters * thickness, 0.34 * thickness), SHIRT)
-    canvas.draw_limb(*pose.points[Joint.SHOULDER.indices], (0.125, 0.125), SHIRT)
+    canvas.draw_limb(
+        pose.points[Joint.SHOULDER], pose.points[Joint.SHOULDER + 1], (0.125, 0.125), SHIRT
+    )
     draw_head(canvas, pose, facing)
     draw_arm(canvas, pose, near_side, SKIN)
     return canvas.image.reduce(SCALE)
+
+
+def crop_to_portrait(image: Image.Image) -> Image.Image:
+    return image.crop((PORTRAIT_MARGIN, 0, image.width - PORTRAIT_MARGIN, image.height))
+
+
+def draw_standing_photo(waist_meters: float) -> Image.Image:
+    """Return a front view with the arms clear of the trunk."""
+    posture = Posture(elbow_gap_meters=0.75, waist_meters=waist_meters)
+    return crop_to_portrait(draw_lifter(posture, FRONT_YAW_DEGREES))

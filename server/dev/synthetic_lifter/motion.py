@@ -12,10 +12,8 @@ Keyframe = tuple[float, Posture]
 
 PAUSE_SECONDS = 0.5
 SQUAT_TOP = Posture(upper_arm=15, forearm=25)
-SQUAT_BOTTOM = Posture(
-    shin=32, thigh=92, trunk=35, upper_arm=70, forearm=85, knee_gap_meters=0.52
-)
-SHALLOW_SQUAT_BOTTOM = replace(SQUAT_BOTTOM, shin=28, thigh=48, trunk=25)
+SQUAT_BOTTOM = Posture(shin=32, thigh=92, trunk=35, upper_arm=70, forearm=85, knee_gap_meters=0.52)
+SHALLOW_SQUAT_BOTTOM = replace(SQUAT_BOTTOM, shin=28, thigh=55, trunk=25)
 
 
 def build_reps(

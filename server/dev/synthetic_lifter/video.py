@@ -6,10 +6,9 @@ from fractions import Fraction
 from pathlib import Path
 
 import av
-from PIL import Image
 
 from dev.synthetic_lifter.body import SIDE_YAW_DEGREES, Posture
-from dev.synthetic_lifter.drawing import draw_lifter
+from dev.synthetic_lifter.drawing import crop_to_portrait, draw_lifter
 from dev.synthetic_lifter.motion import SQUAT_TOP, build_reps, sample_postures
 from ironline.vision.video import VideoFrame
 
@@ -40,22 +39,18 @@ def write_video(
     with av.open(str(path), "w") as container:
         stream = container.add_stream(encoding.codec, options=ENCODER_OPTIONS[encoding.codec])
         assert isinstance(stream, av.VideoStream)
-        stream.pix_fmt = encoding.pixel_format
-        stream.codec_context.time_base = TIME_BASE
+        stream.cctx.pix_fmt = encoding.pixel_format
+        stream.cctx.time_base = TIME_BASE
         stream.set_display_rotation(encoding.rotation_degrees)
         for index, frame in enumerate(frames):
             image = frame.image.rotate(-encoding.rotation_degrees, expand=True)
             if index == 0:
-                stream.width, stream.height = image.size
+                stream.cctx.width, stream.cctx.height = image.size
             encoded_frame = av.VideoFrame.from_image(image)
             encoded_frame.pts = round(frame.time_seconds / TIME_BASE)
             encoded_frame.time_base = TIME_BASE
             container.mux(stream.encode(encoded_frame))
         container.mux(stream.encode())
-
-
-def crop_to_portrait(image: Image.Image) -> Image.Image:
-    return image.crop((80, 0, image.width - 80, image.height))
 
 
 def draw_squat_frames(

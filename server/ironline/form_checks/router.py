@@ -34,9 +34,6 @@ def locate_video(
     return settings.media_directory / form_check.video_path
 
 
-VideoPath = Annotated[Path, Depends(locate_video)]
-
-
 @router.post(
     "",
     status_code=201,
@@ -86,17 +83,19 @@ def get_form_check(
 
 
 @router.get("/{form_check_id}/video", response_class=FileResponse)
-def get_form_check_video(video_path: VideoPath) -> FileResponse:
+def get_form_check_video(video_path: Annotated[Path, Depends(locate_video)]) -> FileResponse:
     return build_media_response(video_path)
 
 
 @router.get("/{form_check_id}/thumbnail", response_class=FileResponse)
-def get_form_check_thumbnail(video_path: VideoPath) -> FileResponse:
+def get_form_check_thumbnail(video_path: Annotated[Path, Depends(locate_video)]) -> FileResponse:
     return build_media_response(video_path.with_name(THUMBNAIL_FILE_NAME))
 
 
 @router.get("/{form_check_id}/frames/{frame_name}", response_class=FileResponse)
-def get_form_check_frame(video_path: VideoPath, frame_name: FrameName) -> FileResponse:
+def get_form_check_frame(
+    video_path: Annotated[Path, Depends(locate_video)], frame_name: FrameName
+) -> FileResponse:
     return build_media_response(get_frame_path(video_path, frame_name))
 
 

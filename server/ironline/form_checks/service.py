@@ -1,5 +1,7 @@
 from pathlib import Path
 
+from sqlalchemy import select
+
 from ironline.clock import get_utc_now
 from ironline.config import Settings
 from ironline.database import Database
@@ -14,7 +16,6 @@ from ironline.jobs.models import Job, JobKind
 from ironline.jobs.schemas import JobState
 from ironline.jobs.service import create_job
 from ironline.media.storage import check_quota
-from sqlalchemy import select
 
 
 class UntrackedExerciseError(ApiError):

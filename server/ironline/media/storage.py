@@ -32,8 +32,9 @@ def count_user_bytes(settings: Settings, user_id: str) -> int:
     return byte_count
 
 
-def check_quota(settings: Settings, user_id: str, added_byte_count: int = 0) -> None:
-    byte_count = count_user_bytes(settings, user_id) + added_byte_count
+def check_quota(settings: Settings, user_id: str) -> None:
+    """Call it once the new files are written, so that concurrent uploads count each other."""
+    byte_count = count_user_bytes(settings, user_id)
     if byte_count > MEDIA_QUOTA.max:
         raise MediaQuotaExceededError(
             f"media must total at most {MEDIA_QUOTA.max} bytes, got {byte_count}",

@@ -1,11 +1,9 @@
 from pathlib import Path
-
-from fastapi import APIRouter, Request
-from fastapi.concurrency import run_in_threadpool
-from fastapi.responses import FileResponse
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import APIRouter, Depends, Request
+from fastapi.concurrency import run_in_threadpool
+from fastapi.responses import FileResponse
 
 from ironline.auth.dependencies import CurrentUserId
 from ironline.dependencies import DatabaseDep, RateLimiterDep, SettingsDep
@@ -35,9 +33,6 @@ def locate_image(
     return settings.media_directory / photo.image_path
 
 
-ImagePath = Annotated[Path, Depends(locate_image)]
-
-
 @router.post(
     "", status_code=201, openapi_extra=describe_upload(PhotoUploadFields, PHOTO_SIZE_LIMIT)
 )
@@ -58,7 +53,9 @@ async def create_photo(
         photo, job = await run_in_threadpool(
             store_photo, database, settings, user_id, params, upload_path
         )
-    return describe_photo(photo, job, await run_in_threadpool(publish_job, database, publisher, job))
+    return describe_photo(
+        photo, job, await run_in_threadpool(publish_job, database, publisher, job)
+    )
 
 
 @router.get("")
@@ -77,12 +74,12 @@ def get_photo(photo_id: str, user_id: CurrentUserId, database: DatabaseDep) -> P
 
 
 @router.get("/{photo_id}/image", response_class=FileResponse)
-def get_photo_image(image_path: ImagePath) -> FileResponse:
+def get_photo_image(image_path: Annotated[Path, Depends(locate_image)]) -> FileResponse:
     return build_media_response(image_path)
 
 
 @router.get("/{photo_id}/thumbnail", response_class=FileResponse)
-def get_photo_thumbnail(image_path: ImagePath) -> FileResponse:
+def get_photo_thumbnail(image_path: Annotated[Path, Depends(locate_image)]) -> FileResponse:
     return build_media_response(image_path.with_name(THUMBNAIL_FILE_NAME))
 
 

@@ -29,7 +29,9 @@ def run_photo_notes_job(context: JobContext) -> StoredPhotoResult:
     notes = [
         PhotoNoteView(
             code=note.code,
-            reference_date=None if note.reference_index is None else earlier_dates[note.reference_index],
+            reference_date=None
+            if note.reference_index is None
+            else earlier_dates[note.reference_index],
             change_pct=note.change_pct,
         )
         for note in write_photo_notes(measurement, earlier_measurements)

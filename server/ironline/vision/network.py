@@ -1,6 +1,7 @@
 """A thin typed wrapper around the LiteRT interpreter."""
 
 from pathlib import Path
+from typing import Any
 
 import numpy as np
 from ai_edge_litert.interpreter import Interpreter
@@ -15,7 +16,7 @@ class Network:
     """Not thread-safe: each worker process loads its own."""
 
     def __init__(self, model_path: Path) -> None:
-        self._interpreter = Interpreter(model_path=str(model_path), num_threads=1)
+        self._interpreter: Any = Interpreter(str(model_path), num_threads=1)  # type: ignore[no-untyped-call]
         self._interpreter.allocate_tensors()
         self._input_index = self._interpreter.get_input_details()[0]["index"]
         self._output_indices = [
@@ -33,4 +34,4 @@ class Network:
 
 
 def apply_sigmoid(logits: FloatArray) -> FloatArray:
-    return 1 / (1 + np.exp(-np.clip(logits, -MAX_LOGIT, MAX_LOGIT)))
+    return np.reciprocal(1 + np.exp(-np.clip(logits, -MAX_LOGIT, MAX_LOGIT)))

@@ -10,6 +10,7 @@ from ironline.vision.track import SAMPLES_PER_SECOND
 
 # The share of a phase's travel, at each end, that counts as resting there.
 REST_SHARE = 0.07
+MIN_STEP_SHARE = 0.015
 PAUSE_SAMPLE_COUNT = SAMPLES_PER_SECOND
 
 
@@ -67,6 +68,12 @@ def create_phase(rise: FloatArray, indices: range, sample_count: int) -> Phase:
     travel = float(rise.max())
     top_offset = int(np.argmax(rise >= (1 - REST_SHARE) * travel))
     bottom_offset = int(np.flatnonzero(rise[:top_offset] <= REST_SHARE * travel)[-1])
+    # A movement starts and ends slowly, so it extends into the rest zones while it continues.
+    is_moving = np.diff(rise) > MIN_STEP_SHARE * travel
+    while bottom_offset > 0 and is_moving[bottom_offset - 1]:
+        bottom_offset -= 1
+    while top_offset < len(is_moving) and is_moving[top_offset]:
+        top_offset += 1
     start_index, end_index = sorted([indices[bottom_offset], indices[top_offset]])
     is_cut_off = start_index <= 1 or end_index >= sample_count - 2
     return Phase(start_index, end_index, indices.step * travel, is_cut_off)

@@ -75,8 +75,18 @@ def compare_widths(
     body: BodyMeasurement, reference: BodyMeasurement, reference_index: int
 ) -> list[PhotoNote]:
     comparisons = [
-        (body.waist_width, reference.waist_width, PhotoNoteCode.WAIST_NARROWER, PhotoNoteCode.WAIST_WIDER),
-        (body.hip_width, reference.hip_width, PhotoNoteCode.HIPS_NARROWER, PhotoNoteCode.HIPS_WIDER),
+        (
+            body.waist_width,
+            reference.waist_width,
+            PhotoNoteCode.WAIST_NARROWER,
+            PhotoNoteCode.WAIST_WIDER,
+        ),
+        (
+            body.hip_width,
+            reference.hip_width,
+            PhotoNoteCode.HIPS_NARROWER,
+            PhotoNoteCode.HIPS_WIDER,
+        ),
     ]
     changes = [
         (100 * (width / reference_width - 1), narrower_code, wider_code)
@@ -105,7 +115,9 @@ def compare_with_earlier(
     ]
     if not same_view:
         is_front = body.view is CameraView.FRONT
-        return [PhotoNote(PhotoNoteCode.FRONT_BASELINE if is_front else PhotoNoteCode.SIDE_BASELINE)]
+        return [
+            PhotoNote(PhotoNoteCode.FRONT_BASELINE if is_front else PhotoNoteCode.SIDE_BASELINE)
+        ]
     same_pose = [(index, other) for index, other in same_view if is_same_pose(body, other)]
     if not same_pose:
         return [PhotoNote(PhotoNoteCode.POSE_DIFFERS, same_view[-1][0])]

@@ -24,7 +24,6 @@ class Joint(IntEnum):
     HIP = 23
     KNEE = 25
     ANKLE = 27
-    TOE = 31
 
     @property
     def indices(self) -> list[int]:

@@ -37,11 +37,11 @@ class Region:
     def project_points(self, unit_points: FloatArray) -> FloatArray:
         """Maps `unit_points`, from 0 to 1 across the region, to image pixels."""
         offsets = (unit_points - 0.5) * self.size @ self.get_rotation_matrix().T
-        return offsets + np.array([self.center_x, self.center_y])
+        return np.add(offsets, (self.center_x, self.center_y))
 
     def normalize_points(self, points: FloatArray) -> FloatArray:
         """The inverse of `project_points`."""
-        offsets = points - np.array([self.center_x, self.center_y])
+        offsets: FloatArray = points - np.array([self.center_x, self.center_y])
         return offsets @ self.get_rotation_matrix() / self.size + 0.5
 
     def crop_image(self, image: Image.Image, output_size: int) -> NDArray[np.float32]:

@@ -12,7 +12,7 @@ from ironline.vision.track import PoseTrack
 MIN_LIFTING_SECONDS = 0.2
 MIN_VISIBLE_SHARE = 0.6
 # Shares of the set's typical travel.
-MIN_TRAVEL_SHARE = 0.45
+MIN_TRAVEL_SHARE = 0.35
 MIN_CUT_OFF_TRAVEL_SHARE = 0.65
 MAX_LOWERING_TRAVEL_SHARE = 1.4
 

@@ -135,7 +135,7 @@ SHRINKING_RANGE = Rule(
 UNCONTROLLED_DESCENT = Rule(
     code=FaultCode.UNCONTROLLED_DESCENT,
     measure=measurements.measure_lowering_seconds,
-    minimum=0.35,
+    minimum=0.45,
     required_joints=(Joint.SHOULDER,),
 )
 

@@ -4,7 +4,7 @@ from itertools import pairwise
 from pathlib import Path
 
 import numpy as np
-from PIL import Image, ImageDraw
+from PIL import Image, ImageDraw, ImageEnhance, ImageFilter, ImageOps
 
 from ironline.vision.pose import MIN_VISIBILITY, FloatArray, Joint, Pose
 from ironline.vision.results import KeyFrame
@@ -17,9 +17,11 @@ OUTPUT_SIZE = (1000, 800)
 SUPERSAMPLING_FACTOR = 2
 CROP_MARGIN_FACTOR = 1.45
 MIN_CROP_SCALE = 0.25
-BONE_WIDTH = 12
-JOINT_RADIUS = 16
-HIGHLIGHT_RADIUS = 26
+PADDING_BLUR_RADIUS = 40
+PADDING_BRIGHTNESS = 0.45
+BONE_WIDTH = 14
+JOINT_RADIUS = 18
+HIGHLIGHT_RADIUS = 30
 BONE_COLOR = "#FFFFFF"
 OUTLINE_COLOR = "#0D0D0F66"
 HIGHLIGHT_COLOR = "#FF8A24"
@@ -58,6 +60,14 @@ def draw_skeleton(image: Image.Image, pose: Pose, highlighted_joint: Joint | Non
             draw.circle(center, JOINT_RADIUS, BONE_COLOR)
 
 
+def pad_to_output_size(image: Image.Image, frame: Image.Image) -> Image.Image:
+    """Centers `image` on a dark blur of `frame`, so that every picture has the same shape."""
+    blurred = ImageOps.fit(frame, OUTPUT_SIZE).filter(ImageFilter.GaussianBlur(PADDING_BLUR_RADIUS))
+    padded = ImageEnhance.Brightness(blurred).enhance(PADDING_BRIGHTNESS)
+    padded.paste(image, ((padded.width - image.width) // 2, (padded.height - image.height) // 2))
+    return padded
+
+
 def render_key_frame(video_path: Path, key_frame: KeyFrame) -> Image.Image:
     """Returns the frame, cropped around the lifter, with the skeleton drawn on it."""
     frame = read_frame_at(video_path, key_frame.time_seconds, SOURCE_MAX_SIDE)
@@ -71,4 +81,4 @@ def render_key_frame(video_path: Path, key_frame: KeyFrame) -> Image.Image:
     image = frame.resize((width, height), Image.Resampling.BICUBIC, (left, top, right, bottom))
     scaled_pose = Pose((points - corner) * scale, pose.world_points, pose.visibility)
     draw_skeleton(image, scaled_pose, key_frame.highlighted_joint)
-    return image.reduce(SUPERSAMPLING_FACTOR)
+    return pad_to_output_size(image.reduce(SUPERSAMPLING_FACTOR), frame)

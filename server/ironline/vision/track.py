@@ -67,7 +67,7 @@ class PoseTrack:
 
     def check_visibility(self, *joints: Joint) -> BoolArray:
         """Returns, per sample, whether all `joints` are visible on at least one side."""
-        return self.get_side_visibility(*joints).max(axis=1) >= MIN_VISIBILITY
+        return np.asarray(self.get_side_visibility(*joints).max(axis=1) >= MIN_VISIBILITY)
 
     def combine_sides(self, values: FloatArray, *joints: Joint) -> FloatArray:
         """Averages left and right `values`. The model guesses a hidden side, so it weighs less."""

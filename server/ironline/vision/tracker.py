@@ -48,7 +48,9 @@ class LifterTracker:
         self._last_search_seconds = -math.inf
 
     def track_frame(self, frame: VideoFrame) -> Pose | None:
-        estimate = self._region and self._landmarker.estimate_pose(frame.image, self._region)
+        estimate = (
+            self._landmarker.estimate_pose(frame.image, self._region) if self._region else None
+        )
         interval = SEARCH_INTERVAL_SECONDS if estimate else LOST_SEARCH_INTERVAL_SECONDS
         if frame.time_seconds - self._last_search_seconds >= interval:
             self._last_search_seconds = frame.time_seconds

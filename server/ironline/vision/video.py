@@ -11,6 +11,8 @@ from PIL import Image
 
 # Playlist formats such as HLS and concat would make FFmpeg open other files or addresses.
 CONTAINER_OPTIONS = {"format_whitelist": "mov,matroska"}
+# Each thread holds frames of its own, 25 MB apiece for 4K HDR.
+DECODER_THREAD_COUNT = 3
 TIMESTAMP_TOLERANCE_SECONDS = 0.005
 
 
@@ -36,12 +38,13 @@ class VideoFrame:
 @contextmanager
 def open_video(path: Path) -> Iterator[tuple[InputContainer, av.VideoStream]]:
     try:
-        with av.open(
-            str(path), container_options=CONTAINER_OPTIONS
-        ) as container:
+        with av.open(str(path), container_options=CONTAINER_OPTIONS) as container:
             if not container.streams.video or not container.streams.video[0].codec_context:
                 raise InvalidVideoError(f"{path.name} has no video stream with a known codec")
-            yield container, container.streams.video[0]
+            stream = container.streams.video[0]
+            stream.cctx.thread_type = "AUTO"
+            stream.cctx.thread_count = DECODER_THREAD_COUNT
+            yield container, stream
     except av.FFmpegError as error:
         raise InvalidVideoError(f"{path.name} cannot be decoded: {error.strerror}") from error
 
@@ -60,9 +63,10 @@ def convert_frame(frame: av.VideoFrame, max_side: int) -> Image.Image:
 def read_frames(path: Path, frames_per_second: float, max_side: int) -> Iterator[VideoFrame]:
     """Yields the first frame of each 1 / `frames_per_second` interval that has one."""
     with open_video(path) as (container, stream):
-        stream.thread_type = "AUTO"
         last_interval_index = -1
         for frame in container.decode(stream):
+            if frame.time is None:
+                continue
             interval_index = int((frame.time + TIMESTAMP_TOLERANCE_SECONDS) * frames_per_second)
             if interval_index > last_interval_index:
                 last_interval_index = interval_index
@@ -72,11 +76,10 @@ def read_frames(path: Path, frames_per_second: float, max_side: int) -> Iterator
 def read_frame_at(path: Path, time_seconds: float, max_side: int) -> Image.Image:
     """Returns the first frame at or after `time_seconds`, or the last one of the video."""
     with open_video(path) as (container, stream):
-        stream.thread_type = "AUTO"
         container.seek(int(time_seconds * av.time_base))
         last_frame = None
         for last_frame in container.decode(stream):
-            if last_frame.time >= time_seconds - TIMESTAMP_TOLERANCE_SECONDS:
+            if (last_frame.time or 0) >= time_seconds - TIMESTAMP_TOLERANCE_SECONDS:
                 break
         if last_frame is None:
             raise InvalidVideoError(f"{path.name} has no frame at time_seconds={time_seconds}")
@@ -96,7 +99,7 @@ def read_metadata(path: Path) -> VideoMetadata:
         return VideoMetadata(
             duration_seconds=max(packet_times) - max(min(packet_times), 0),
             frame_count=len(packet_times),
-            width=stream.width,
-            height=stream.height,
+            width=stream.cctx.width,
+            height=stream.cctx.height,
             is_matroska="matroska" in container.format.name,
         )

@@ -22,7 +22,9 @@ def list_lifting_indices(track: PoseTrack, reps: Sequence[Rep]) -> NDArray[np.in
     """Returns the indices of the lifting phases, or every tracked index if there are none."""
     if not reps:
         return np.flatnonzero(track.is_tracked)
-    return np.concatenate([np.arange(rep.lifting.start_index, rep.lifting.end_index) for rep in reps])
+    return np.concatenate(
+        [np.arange(rep.lifting.start_index, rep.lifting.end_index) for rep in reps]
+    )
 
 
 def classify_shoulders(shoulder_width: float, world_points: FloatArray) -> CameraView:
