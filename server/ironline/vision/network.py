@@ -12,11 +12,16 @@ from ironline.vision.pose import FloatArray
 MAX_LOGIT = 50
 
 
+def create_interpreter(model_path: Path) -> Any:
+    """LiteRT's methods have no annotations, hence Any."""
+    return Interpreter(str(model_path), num_threads=1)  # type: ignore[no-untyped-call]
+
+
 class Network:
     """Not thread-safe: each worker process loads its own."""
 
     def __init__(self, model_path: Path) -> None:
-        self._interpreter: Any = Interpreter(str(model_path), num_threads=1)  # type: ignore[no-untyped-call]
+        self._interpreter = create_interpreter(model_path)
         self._interpreter.allocate_tensors()
         self._input_index = self._interpreter.get_input_details()[0]["index"]
         self._output_indices = [
@@ -34,4 +39,4 @@ class Network:
 
 
 def apply_sigmoid(logits: FloatArray) -> FloatArray:
-    return np.reciprocal(1 + np.exp(-np.clip(logits, -MAX_LOGIT, MAX_LOGIT)))
+    return np.asarray(1 / (1 + np.exp(-np.clip(logits, -MAX_LOGIT, MAX_LOGIT))))
