@@ -4,20 +4,11 @@ import type { Exercise, MuscleGroup } from '../types';
 import { BARBELL_LIFT_NAMES, EXERCISE_ALIASES } from './exerciseAliases';
 import { findEquipment, findMovementMuscleGroup, findMuscleGroup } from './exerciseAttributes';
 import { toSignature, toTerms } from './exerciseTerms';
-import type { SourceExercise } from './types';
+import type { ExerciseMatch, SourceExercise, SourceUsage } from './types';
 import { indexByName } from './words';
 
 const CATALOG_BY_ID = new Map(CATALOG_EXERCISES.map((exercise) => [exercise.id, exercise]));
 const DEFAULT_MUSCLE_GROUP: MuscleGroup = 'core';
-
-export interface ExerciseMatch {
-  /** The existing exercise that certainly is the same, or null if the user should review it. */
-  exerciseId: string | null;
-  /** A similar catalog exercise to offer. It is never applied without the user's choice. */
-  suggestedExerciseId: string | null;
-  /** The muscle group to propose for a new custom exercise. */
-  muscleGroup: MuscleGroup;
-}
 
 /** Later entries win: a catalog name over an alias, and an alias over an id such as `leg_press`. */
 function indexCatalog(getDisplayName: (exerciseId: string) => string): Map<string, string> {
@@ -85,14 +76,14 @@ function findCustomExercise(
 }
 
 /**
- * Matches each of `sources` to the user's own exercises, then to the catalog. Every word of a name
- * must be accounted for, so that a variant never becomes a tracked lift. Returns a map by source key.
+ * Matches each of `usages` to the user's own exercises, then to the catalog. Every word of a name
+ * must be accounted for, so that a variant never becomes a tracked lift.
  */
 export function matchExercises(
-  sources: readonly SourceExercise[],
+  usages: readonly SourceUsage[],
   customExercises: readonly Exercise[],
   getDisplayName: (exerciseId: string) => string,
-): Map<string, ExerciseMatch> {
+): ExerciseMatch[] {
   const idsBySignature = indexCatalog(getDisplayName);
   const mergeTargets = buildMergeTargets(customExercises);
 
@@ -104,17 +95,15 @@ export function matchExercises(
     return source.id === null ? findCatalogId(source, idsBySignature) : null;
   }
 
-  return new Map(
-    sources.map((source) => {
-      const exerciseId = findExerciseId(source);
-      const similar = exerciseId === null ? findSimilarExercise(source, idsBySignature) : null;
-      const muscleGroup =
-        source.muscleGroup ??
-        similar?.muscleGroup ??
-        findMuscleGroup(source.name) ??
-        findMovementMuscleGroup(source.name) ??
-        DEFAULT_MUSCLE_GROUP;
-      return [source.key, { exerciseId, suggestedExerciseId: similar?.id ?? null, muscleGroup }];
-    }),
-  );
+  return usages.map(({ source, setCount }) => {
+    const exerciseId = findExerciseId(source);
+    const similar = exerciseId === null ? findSimilarExercise(source, idsBySignature) : null;
+    const muscleGroup =
+      source.muscleGroup ??
+      (CATALOG_BY_ID.get(exerciseId ?? '') ?? similar)?.muscleGroup ??
+      findMuscleGroup(source.name) ??
+      findMovementMuscleGroup(source.name) ??
+      DEFAULT_MUSCLE_GROUP;
+    return { source, setCount, exerciseId, muscleGroup, suggestedExerciseId: similar?.id ?? null };
+  });
 }

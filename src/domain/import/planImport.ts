@@ -1,18 +1,13 @@
 import type { Exercise, MuscleGroup, SetEntry, WorkoutSession } from '../types';
 import { findEquipment } from './exerciseAttributes';
 import { toTerms } from './exerciseTerms';
-import type { ParsedSet, ParsedWorkout, SourceExercise } from './types';
-
-/** What a file's exercise becomes: the existing `exerciseId`, or else a new custom exercise. */
-export interface ExerciseChoice {
-  exerciseId: string | null;
-  muscleGroup: MuscleGroup;
-}
-
-export interface SourceUsage {
-  source: SourceExercise;
-  setCount: number;
-}
+import type {
+  ExerciseChoice,
+  ParsedSet,
+  ParsedWorkout,
+  SourceExercise,
+  SourceUsage,
+} from './types';
 
 /** The rows to save, exercises first. */
 export interface ImportPlan {

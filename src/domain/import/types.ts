@@ -120,3 +120,21 @@ export interface ParsedFile {
   /** Whether any weight above 0 was read in `fallbackUnit`. */
   usesFallbackUnit: boolean;
 }
+
+export interface SourceUsage {
+  source: SourceExercise;
+  setCount: number;
+}
+
+/** What a file's exercise becomes: the existing `exerciseId`, or else a new custom exercise. */
+export interface ExerciseChoice {
+  exerciseId: string | null;
+  /** Applies to a new custom exercise. */
+  muscleGroup: MuscleGroup;
+}
+
+/** The proposed choice. `exerciseId` is set only when that exercise is certainly the same. */
+export interface ExerciseMatch extends SourceUsage, ExerciseChoice {
+  /** A similar catalog exercise to offer. It is never applied unless the user picks it. */
+  suggestedExerciseId: string | null;
+}

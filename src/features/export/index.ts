@@ -1,1 +1,5 @@
-export const exportScreens = {};
+import { ExportScreen } from './screens/ExportScreen';
+
+export const exportScreens = {
+  Export: { component: ExportScreen },
+};

@@ -1,1 +1,5 @@
-export const importScreens = {};
+import { ImportScreen } from './screens/ImportScreen';
+
+export const importScreens = {
+  Import: { component: ImportScreen },
+};
