@@ -4,7 +4,7 @@ import secrets
 import time
 from typing import Annotated, Any
 
-import httpx
+import httpx2
 from authlib.common.urls import add_params_to_uri
 from fastapi import FastAPI, Form, HTTPException
 from fastapi.responses import FileResponse, RedirectResponse
@@ -45,7 +45,7 @@ class LocalProvider:
             metadata_url=f"{ISSUER}/.well-known/openid-configuration",
             client_id=CLIENT_ID,
             create_client_secret=lambda: "local-secret",
-            client_options={"transport": httpx.ASGITransport(self.app)},
+            client_options={"transport": httpx2.ASGITransport(self.app)},
             revocation_url=f"{ISSUER}/revoke",
         )
 

@@ -1,4 +1,4 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
@@ -9,6 +9,8 @@ from ironline.database import Database
 from ironline.errors import ErrorBody, register_error_handlers
 from ironline.jobs.publisher import JobPublisher
 from ironline.mailer import Mailer
+from ironline.oauth.providers import OAuthProvider
+from ironline.oauth.setup import configure_oauth
 from ironline.rate_limits import RateLimiter
 from ironline.realtime.hub import EventHub
 from ironline.request_logging import RequestLoggingMiddleware
@@ -21,6 +23,7 @@ def create_app(
     mailer: Mailer,
     rate_limiter: RateLimiter,
     job_publisher: JobPublisher,
+    oauth_providers: Sequence[OAuthProvider],
 ) -> FastAPI:
     """Build the API. The production entry, the dev entry and the tests differ only in arguments."""
     database = Database(settings.database_url)
@@ -47,6 +50,7 @@ def create_app(
     app.state.job_publisher = job_publisher
     app.state.event_hub = EventHub()
 
+    configure_oauth(app, settings, oauth_providers)
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLoggingMiddleware)

@@ -9,6 +9,7 @@ from ironline.config import load_settings
 from ironline.jobs.publisher import CeleryJobPublisher
 from ironline.mailer import SmtpMailer
 from ironline.main import create_app
+from ironline.oauth.providers import load_providers
 from ironline.rate_limits import MemoryRateLimiter
 from ironline.request_logging import configure_logging
 
@@ -22,6 +23,7 @@ def create_production_app() -> FastAPI:
         mailer=SmtpMailer(settings),
         rate_limiter=MemoryRateLimiter(),
         job_publisher=CeleryJobPublisher(settings.redis_url),
+        oauth_providers=load_providers(settings),
     )
 
 

@@ -1,9 +1,11 @@
 import shutil
 
 import pytest
+import structlog
 from fastapi.testclient import TestClient
 from sqlalchemy import NullPool, create_engine
 
+from dev.oauth_provider import MOUNT_PATH, LocalProvider
 from dev.settings import build_default_settings
 from dev.stand_ins import RecordingMailer, UnlimitedRateLimiter
 from ironline.config import Settings
@@ -12,6 +14,16 @@ from ironline.ids import create_id
 from ironline.main import create_app
 from tests.client import PASSWORD, SignedInClient
 from tests.jobs.fakes import RecordingJobPublisher
+
+
+def pytest_configure():
+    # The default renderer takes seconds to print each traceback with its local variables.
+    structlog.configure(
+        processors=[
+            structlog.processors.format_exc_info,
+            structlog.dev.ConsoleRenderer(colors=False),
+        ]
+    )
 
 
 @pytest.fixture(scope="session")
@@ -45,13 +57,25 @@ def job_publisher():
 
 
 @pytest.fixture
-def app(settings, mailer, rate_limiter, job_publisher):
+def local_provider():
+    return LocalProvider()
+
+
+@pytest.fixture
+def oauth_providers(local_provider):
+    return [local_provider.describe()]
+
+
+@pytest.fixture
+def app(settings, mailer, rate_limiter, job_publisher, oauth_providers, local_provider):
     app = create_app(
         settings,
         mailer=mailer,
         rate_limiter=rate_limiter,
         job_publisher=job_publisher,
+        oauth_providers=oauth_providers,
     )
+    app.mount(MOUNT_PATH, local_provider.app)
     yield app
     app.state.database.close()
 

@@ -14,6 +14,7 @@ from ironline.config import Settings
 from ironline.database import Database
 from ironline.enums import ExperienceLevel, Mode, Sex, WeightUnit
 from ironline.profiles.schemas import ProfileRow, WeeklyTarget
+from ironline.sync.entities import Row
 
 DEMO_LOGIN_PATH = Path(__file__).with_name("demo_login.json")
 DEMO_LOGIN = LoginRequest.model_validate_json(DEMO_LOGIN_PATH.read_bytes())
@@ -27,7 +28,7 @@ def seed_demo_lifter(database: Database, settings: Settings) -> str:
     first_monday = created_date - timedelta(
         weeks=HISTORY_WEEK_COUNT - 1, days=created_date.weekday()
     )
-    rows = [
+    rows: list[Row] = [
         _build_profile(user.id, first_monday),
         *build_routines(user.id),
         *build_workouts(user.id, first_monday, today),

@@ -18,9 +18,11 @@ MISSED_DAY_PROBABILITY = 0.35
 VACATION_WEEKS = {27, 51, 52, 85}
 DELOAD_WEEKS = {11, 23, 37, 47, 63, 75, 93}
 DELOAD_WEIGHT_FRACTION = 0.8
+BAR_KG = 20
 WARMUP_STEPS = ((0.4, 8), (0.6, 5), (0.8, 2))
 NOTES = ("Bar moved fast today.", "Short on sleep, kept it steady.", "Busy gym, long rests.")
 NOTE_PROBABILITY = 0.1
+MAX_E1RM_REPS = 12
 MINUTE_MS = 60_000
 
 
@@ -98,7 +100,7 @@ def _build_sets(
     weight_kg = increment_count * exercise.increment_kg
 
     sets = [
-        _build_set(round(weight_kg * fraction / 5) * 5, reps, is_warmup=True)
+        _build_set(max(BAR_KG, round(weight_kg * fraction / 5) * 5), reps, is_warmup=True)
         for fraction, reps in WARMUP_STEPS[: exercise.warmup_count]
     ]
     reps = exercise.target_reps + round(progress + random.uniform(-0.3, 0.3))
@@ -116,6 +118,5 @@ def _build_set(weight_kg: float, reps: int, *, is_warmup: bool) -> SetRow:
         entered_unit=WeightUnit.KG,
         is_warmup=is_warmup,
         rpe=None,
-        # The phone derives this value from the set whenever it needs it.
-        e1rm_kg=None,
+        e1rm_kg=weight_kg * (1 + reps / 30) if weight_kg and reps <= MAX_E1RM_REPS else None,
     )

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-import httpx
+import httpx2
 import structlog
 from authlib.integrations.starlette_client import OAuth, OAuthError, StarletteOAuth2App
 from fastapi import Request
@@ -37,7 +37,7 @@ async def redirect_to_provider(
     client = _create_client(provider)
     try:
         return await client.authorize_redirect(request, callback_url)
-    except (OAuthError, httpx.HTTPError) as error:
+    except (OAuthError, httpx2.HTTPError) as error:
         raise _convert_error(provider, error) from error
 
 
@@ -46,9 +46,11 @@ async def fetch_identity(provider: OAuthProvider, request: Request) -> ProviderI
     client = _create_client(provider)
     try:
         token = await client.authorize_access_token(request)
+        if "userinfo" not in token:
+            raise OAuthError(error="missing_id_token")
         # Google's tokens spell its issuer in two ways, so the metadata's spelling is stored.
         issuer = (await client.load_server_metadata())["issuer"]
-    except (OAuthError, httpx.HTTPError) as error:
+    except (OAuthError, httpx2.HTTPError) as error:
         raise _convert_error(provider, error) from error
     claims = token["userinfo"]
     # Apple sends this boolean as a string.
@@ -75,7 +77,7 @@ async def revoke_refresh_token(provider: OAuthProvider, refresh_token: str) -> N
     try:
         response = await client.post(provider.revocation_url, data=form, withhold_token=True)
         response.raise_for_status()
-    except httpx.HTTPError as error:
+    except httpx2.HTTPError as error:
         logger.error("revocation_failed", provider=provider.name, error_type=type(error).__name__)
 
 

@@ -1,0 +1,100 @@
+"""Starts the server's processes on loopback, for tests and reliability checks."""
+
+import os
+import signal
+import socket
+import subprocess
+import sys
+import time
+from collections.abc import Iterator, Mapping, Sequence
+from contextlib import contextmanager, suppress
+from dataclasses import dataclass
+from pathlib import Path
+
+from dev.settings import SERVER_DIRECTORY
+
+HOST = "127.0.0.1"
+START_TIMEOUT_SECONDS = 120
+POLL_INTERVAL_SECONDS = 0.05
+
+
+@dataclass(frozen=True)
+class RunningApi:
+    process: subprocess.Popen[bytes]
+    url: str
+
+
+def find_free_port() -> int:
+    with socket.create_server((HOST, 0)) as listener:
+        port: int = listener.getsockname()[1]
+        return port
+
+
+def build_environment(data_directory: Path) -> dict[str, str]:
+    """Return the variables that keep a dev process's data and broker inside `data_directory`."""
+    return {
+        "DATABASE_URL": f"sqlite:///{data_directory / 'ironline.db'}",
+        "MEDIA_DIRECTORY": str(data_directory / "media"),
+        "REDIS_URL": f"unix://{data_directory / 'missing.sock'}",
+    }
+
+
+@contextmanager
+def run_process(
+    command: Sequence[str], environment: Mapping[str, str], log_path: Path
+) -> Iterator[subprocess.Popen[bytes]]:
+    """Run `command` in its own process group, which is killed when the block ends."""
+    with log_path.open("ab") as log_file:
+        process = subprocess.Popen(
+            command,
+            cwd=SERVER_DIRECTORY,
+            env={**os.environ, **environment},
+            stdout=log_file,
+            stderr=subprocess.STDOUT,
+            start_new_session=True,
+        )
+    try:
+        yield process
+    finally:
+        with suppress(ProcessLookupError):
+            os.killpg(process.pid, signal.SIGKILL)
+        process.wait()
+
+
+def wait_for_port(process: subprocess.Popen[bytes], port: int, log_path: Path) -> None:
+    deadline = time.monotonic() + START_TIMEOUT_SECONDS
+    while process.poll() is None and time.monotonic() < deadline:
+        with suppress(ConnectionError), socket.create_connection((HOST, port)):
+            return
+        time.sleep(POLL_INTERVAL_SECONDS)
+    raise RuntimeError(f"{process.args!r} did not listen on port {port}:\n{log_path.read_text()}")
+
+
+@contextmanager
+def run_api(data_directory: Path, **environment: str) -> Iterator[RunningApi]:
+    """Serve the dev entry, which writes its log to `api.log` in `data_directory`."""
+    port = find_free_port()
+    command = [sys.executable, "-m", "dev.serve", "--host", HOST, "--port", str(port)]
+    log_path = data_directory / "api.log"
+    with run_process(command, build_environment(data_directory) | environment, log_path) as process:
+        wait_for_port(process, port, log_path)
+        yield RunningApi(process, f"http://{HOST}:{port}")
+
+
+@contextmanager
+def run_redis(data_directory: Path) -> Iterator[str]:
+    """Start Redis and yield its URL."""
+    port = find_free_port()
+    command = ["redis-server", "--bind", HOST, "--port", str(port), "--save", ""]
+    log_path = data_directory / "redis.log"
+    with run_process(command, {}, log_path) as process:
+        wait_for_port(process, port, log_path)
+        yield f"redis://{HOST}:{port}/0"
+
+
+@contextmanager
+def run_worker(data_directory: Path, redis_url: str) -> Iterator[None]:
+    command = [sys.executable, "-m", "dev.worker"]
+    environment = build_environment(data_directory) | {"REDIS_URL": redis_url}
+    with run_process(command, environment, data_directory / "worker.log"):
+        yield
