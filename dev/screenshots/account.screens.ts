@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createAccount, expect, t, test } from '../../test/e2e/support/fixtures';
 import { fillField, openSettings, pressButton } from '../../test/e2e/support/accountActions';
+import { PROVIDER_BUTTON_NAME } from '../../test/e2e/support/localProvider';
 import { capture } from './capture';
 
 function goBack(page: Page): Promise<void> {
@@ -10,9 +11,7 @@ function goBack(page: Page): Promise<void> {
 
 test('signed out', async ({ openApp }) => {
   const { page } = await openApp(null);
-  await expect(
-    page.getByRole('button', { name: t('auth.continueWith', { provider: 'Local ID' }) }),
-  ).toBeVisible();
+  await expect(page.getByRole('button', { name: PROVIDER_BUTTON_NAME })).toBeVisible();
   await capture(page, 'auth-sign-in');
 
   await fillField(page, t('auth.email'), 'nobody@example.com');

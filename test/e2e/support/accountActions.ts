@@ -22,3 +22,16 @@ export async function signIn(page: Page, email: string, password: string): Promi
   await fillField(page, t('auth.password'), password);
   await pressButton(page, t('auth.signIn'));
 }
+
+/** Answers onboarding as Robin, a woman born in 1994, and keeps every default. */
+export async function completeOnboarding(page: Page): Promise<void> {
+  await pressButton(page, t('common.continue'));
+  await fillField(page, t('common.name'), 'Robin');
+  await page.getByRole('radio', { name: t('settings.sexName.f') }).click();
+  await fillField(page, t('settings.birthYear'), '1994');
+  for (const nextStep of ['experience', 'mode', 'gym'] as const) {
+    await pressButton(page, t('common.continue'));
+    await page.getByText(t(`onboarding.${nextStep}.title`)).waitFor();
+  }
+  await pressButton(page, t('onboarding.finish'));
+}

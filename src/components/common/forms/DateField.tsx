@@ -11,7 +11,7 @@ import { Icon } from '../Icon';
 import { FieldFrame, type FieldFrameProps, fieldStyles } from './FieldFrame';
 
 interface DatePickerProps {
-  mode: 'date';
+  mode: 'date' | 'time';
   value: Date;
   maximumDate?: Date;
   language: string;
