@@ -6,6 +6,7 @@ const DEFAULT_REST_SECONDS = 120;
 export const REST_SECONDS_OPTIONS = [0, 30, 45, 60, 90, 120, 150, 180, 240, 300] as const;
 export const RPE_OPTIONS = [6, 6.5, 7, 7.5, 8, 8.5, 9, 9.5, 10] as const;
 export const MAX_PLATE_PAIR_COUNT = 10;
+export const BAR_WEIGHT_STEPS: Record<WeightUnit, number> = { kg: 0.5, lb: 1 };
 
 /** Lists every plate size that the settings offer, heaviest first, also those with no pairs. */
 const DEFAULT_PLATE_INVENTORIES: Record<WeightUnit, PlateInventory> = {
