@@ -1,6 +1,10 @@
+import type { DraftKind } from '../../store/activeWorkout/selectors';
+
 export type WorkoutRoutes = {
   ActiveWorkout: undefined;
-  EditWorkout: { workoutId: string };
+  /** Without `workoutId`, the editor enters a workout for a past date. */
+  EditWorkout: { workoutId?: string };
+  WorkoutExercise: { draftKind: DraftKind; exerciseKey: number };
   WorkoutSummary: { workoutId: string };
   TrainingSettings: undefined;
 };

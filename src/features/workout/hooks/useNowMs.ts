@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+
+const MS_PER_SECOND = 1000;
+
+/** Returns the current time, and renders again on each whole second counted from `referenceMs`. */
+export function useNowMs(referenceMs: number): number {
+  const [nowMs, setNowMs] = useState(Date.now);
+
+  useEffect(() => {
+    let timeout: ReturnType<typeof setTimeout>;
+    function updateTime(): void {
+      const currentMs = Date.now();
+      setNowMs(currentMs);
+      const delayMs = (((referenceMs - currentMs) % MS_PER_SECOND) + MS_PER_SECOND) % MS_PER_SECOND;
+      timeout = setTimeout(updateTime, delayMs || MS_PER_SECOND);
+    }
+    updateTime();
+    return () => clearTimeout(timeout);
+  }, [referenceMs]);
+
+  return nowMs;
+}
