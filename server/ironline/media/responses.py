@@ -4,8 +4,8 @@ from fastapi.responses import FileResponse
 
 from ironline.errors import NotFoundError
 
-# `private` keeps the file out of shared caches; a media URL's content never changes.
-MEDIA_HEADERS = {"Cache-Control": "private, max-age=86400", "X-Content-Type-Options": "nosniff"}
+# A cached copy would stay on a shared phone after its owner signs out.
+MEDIA_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
 
 
 def build_media_response(path: Path) -> FileResponse:
