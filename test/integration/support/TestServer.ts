@@ -54,8 +54,19 @@ export class TestServer {
     this.process = null;
   }
 
-  runPythonModule(...moduleAndArguments: string[]): void {
-    execFileSync('poetry', ['run', 'python', '-m', ...moduleAndArguments], this.processOptions);
+  /** Runs the production backup command, which needs every required setting. */
+  runBackupCommand(command: 'create' | 'restore', backupName: string): void {
+    const backupDirectory = path.join(this.dataDirectory, backupName);
+    const env = {
+      ...this.processOptions.env,
+      REDIS_URL: 'redis://127.0.0.1:1',
+      POSE_MODEL_DIRECTORY: this.dataDirectory,
+      OPERATOR_EMAIL: 'operator@example.com',
+      SMTP_HOST: '127.0.0.1',
+      SMTP_SENDER: 'ironline@example.com',
+    };
+    const args = ['run', 'python', '-m', 'ironline.backups', command, backupDirectory];
+    execFileSync('poetry', args, { ...this.processOptions, env });
   }
 
   async request(method: string, route: string, token: string, body?: unknown) {
