@@ -82,3 +82,12 @@ export function calculateTierProgress(score: number, totalKg: number): TierProgr
     fraction: 1 - missingPoints / (nextScore - MIN_SCORE_BY_TIER[tier]),
   };
 }
+
+/** Returns the tiers whose lower limit lies within `margin` points of the range of `scores`. */
+export function listNearbyTiers(scores: readonly number[], margin: number): DotsTier[] {
+  return DOTS_TIERS.slice(1).filter(
+    (tier) =>
+      scores.some((score) => score - margin <= MIN_SCORE_BY_TIER[tier]) &&
+      scores.some((score) => score + margin >= MIN_SCORE_BY_TIER[tier]),
+  );
+}

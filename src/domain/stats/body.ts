@@ -6,7 +6,6 @@ import { sliceWindow } from './windows';
 export const RATE_WINDOW_DAY_COUNT = 28;
 export const MIN_RATE_ENTRY_COUNT = 3;
 const FORECAST_DAY_COUNT = 28;
-const SMOOTHING_RADIUS_DAY_COUNT = 7;
 
 export type BodyMeasure = 'weightKg' | 'bodyFatPct';
 
@@ -42,23 +41,7 @@ export function calculateBodyTrend(
   };
 }
 
-/**
- * Returns the chart line for `points`: a centered mean with triangular weights. It evens out daily
- * weigh-ins without lagging, and passes through entries that are a week or more apart.
- */
-export function smoothBodyPoints(points: readonly SeriesPoint[]): number[] {
-  let firstIndex = 0;
-  return points.map(({ dayNumber }) => {
-    while (dayNumber - points[firstIndex]!.dayNumber >= SMOOTHING_RADIUS_DAY_COUNT) firstIndex++;
-    let weightedSum = 0;
-    let weightSum = 0;
-    for (let index = firstIndex; index < points.length; index++) {
-      const neighbor = points[index]!;
-      const weight = SMOOTHING_RADIUS_DAY_COUNT - Math.abs(neighbor.dayNumber - dayNumber);
-      if (weight <= 0) break;
-      weightedSum += weight * neighbor.value;
-      weightSum += weight;
-    }
-    return weightedSum / weightSum;
-  });
+/** Returns the entry that a new entry on `date` replaces, so that a date has one weigh-in. */
+export function findEntryOnDate(entries: readonly BodyEntry[], date: LocalDate): BodyEntry | null {
+  return sliceWindow(entries, date, 1).at(-1) ?? null;
 }

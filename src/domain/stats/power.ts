@@ -41,7 +41,6 @@ export interface LiftPower {
 
 export interface GroupPower {
   group: PowerGroup;
-  lifts: TrackedLift[];
   points: PowerPoint[];
 }
 
@@ -99,6 +98,6 @@ export function listGroupPower(series: LiftSeries): GroupPower[] {
       .flatMap((lift) => series[lift])
       .sort((left, right) => left.dayNumber - right.dayNumber)
       .forEach((point) => appendDailyBest(dailyBests, point));
-    return { group, lifts, points: smoothE1rmPoints(dailyBests) };
+    return { group, points: smoothE1rmPoints(dailyBests) };
   });
 }

@@ -40,3 +40,27 @@ export function fitLine(points: readonly Omit<SeriesPoint, 'date'>[]): FittedLin
   }
   return variance === 0 ? null : { slopePerDay: covariance / variance, meanDayNumber, meanValue };
 }
+
+/**
+ * Returns a mean around each of `points`, weighted linearly down to 0 at `radiusDayCount`. Unlike
+ * an EWMA it does not lag, and it passes through points that are that far apart.
+ */
+export function calculateCenteredMeans(
+  points: readonly SeriesPoint[],
+  radiusDayCount: number,
+): number[] {
+  let firstIndex = 0;
+  return points.map(({ dayNumber }) => {
+    while (dayNumber - points[firstIndex]!.dayNumber >= radiusDayCount) firstIndex++;
+    let weightedSum = 0;
+    let weightSum = 0;
+    for (let index = firstIndex; index < points.length; index++) {
+      const neighbor = points[index]!;
+      const weight = radiusDayCount - Math.abs(neighbor.dayNumber - dayNumber);
+      if (weight <= 0) break;
+      weightedSum += weight * neighbor.value;
+      weightSum += weight;
+    }
+    return weightedSum / weightSum;
+  });
+}

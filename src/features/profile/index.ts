@@ -1,1 +1,7 @@
-export const profileScreens = {};
+import { PersonalRecordsScreen } from './screens/PersonalRecordsScreen';
+
+export { ProfileScreen } from './screens/ProfileScreen';
+
+export const profileScreens = {
+  PersonalRecords: { component: PersonalRecordsScreen },
+};

@@ -1,1 +1,3 @@
-export type ProfileRoutes = Record<never, never>;
+export type ProfileRoutes = {
+  PersonalRecords: undefined;
+};

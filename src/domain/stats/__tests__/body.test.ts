@@ -1,5 +1,6 @@
 import { buildBodyEntry } from '../../../../test/builders/rows';
-import { calculateBodyTrend, listBodyPoints, smoothBodyPoints } from '../body';
+import { calculateBodyTrend, listBodyPoints } from '../body';
+import { calculateCenteredMeans } from '../series';
 
 const WEEKLY_ENTRIES = [
   buildBodyEntry('2026-01-01', 80, 20),
@@ -39,9 +40,9 @@ describe('calculateBodyTrend', () => {
   });
 });
 
-describe('smoothBodyPoints', () => {
+describe('calculateCenteredMeans over 7 days', () => {
   test('passes through weekly entries', () => {
-    expect(smoothBodyPoints(listBodyPoints(WEEKLY_ENTRIES, 'weightKg'))).toEqual([
+    expect(calculateCenteredMeans(listBodyPoints(WEEKLY_ENTRIES, 'weightKg'), 7)).toEqual([
       80, 79.5, 79, 78.5,
     ]);
   });
@@ -49,7 +50,7 @@ describe('smoothBodyPoints', () => {
   test('evens out entries on adjacent days', () => {
     const entries = [buildBodyEntry('2026-01-01', 80), buildBodyEntry('2026-01-02', 81.3)];
 
-    expect(smoothBodyPoints(listBodyPoints(entries, 'weightKg'))).toEqual([
+    expect(calculateCenteredMeans(listBodyPoints(entries, 'weightKg'), 7)).toEqual([
       expect.closeTo(80.6),
       expect.closeTo(80.7),
     ]);

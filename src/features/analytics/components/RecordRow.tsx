@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { Figure } from '../../../components/common/Figure';
+import { ListRow } from '../../../components/common/ListRow';
+import { colors } from '../../../constants/theme';
+import type { WorkoutRecord } from '../../../domain/records/workoutRecords';
+import { useStatFormatters } from '../hooks/useStatFormatters';
+
+export const RECORD_APPEARANCES = {
+  personal: { icon: 'trophy-outline', iconColor: colors.violet },
+  rep: { icon: 'repeat', iconColor: colors.green },
+} as const;
+
+interface RecordRowProps {
+  record: WorkoutRecord;
+  title: string;
+  onPress: () => void;
+}
+
+export function RecordRow({ record, title, onPress }: RecordRowProps): ReactElement {
+  const { unitLabel, formatFigure, formatSet, formatDay } = useStatFormatters();
+  return (
+    <ListRow
+      title={title}
+      subtitle={`${formatSet(record.set)} · ${formatDay(record.date)}`}
+      {...RECORD_APPEARANCES[record.kind]}
+      trailing={
+        record.kind === 'personal' &&
+        record.e1rmKg !== null && <Figure value={formatFigure(record.e1rmKg)} unit={unitLabel} />
+      }
+      hasChevron={false}
+      onPress={onPress}
+    />
+  );
+}
