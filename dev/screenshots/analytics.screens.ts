@@ -3,7 +3,12 @@ import type { Page } from '@playwright/test';
 import { buildBodyEntry } from '../../test/builders/rows';
 import { buildMeetWorkout } from '../../test/builders/statistics';
 import { pressButton } from '../../test/e2e/support/accountActions';
-import { dragAcrossChart, getDateDaysAgo, openBodyLog, openSegment } from '../../test/e2e/support/analyticsActions';
+import {
+  dragAcrossChart,
+  getDateDaysAgo,
+  openBodyLog,
+  openSegment,
+} from '../../test/e2e/support/analyticsActions';
 import { createAccount, t, test } from '../../test/e2e/support/fixtures';
 import { buildTrainingHistory } from './analyticsHistory';
 import { capture } from './capture';
@@ -11,7 +16,11 @@ import { capture } from './capture';
 const SEGMENTS = ['power', 'body', 'volume', 'dots', 'muscles', 'heatmap'] as const;
 const FULL_LENGTH = { isFullLength: true };
 
-async function captureSegments(page: Page, state: string, { isAllTime = false } = {}): Promise<void> {
+async function captureSegments(
+  page: Page,
+  state: string,
+  { isAllTime = false } = {},
+): Promise<void> {
   for (const segment of SEGMENTS) {
     await openSegment(page, segment);
     const allTimeChips = page.getByRole('radio', { name: t('charts.rangeName.all') });

@@ -8,8 +8,19 @@ import { getDateDaysAgo } from '../../test/e2e/support/analyticsActions';
 /** Each exercise's first and last working weight in kilograms. */
 const SPLIT: [string, Record<string, [number, number]>][] = [
   ['Push day', { bench_press: [75, 110], overhead_press: [45, 62], triceps_pushdown: [25, 40] }],
-  ['Pull day', { deadlift: [130, 195], barbell_row: [65, 88], pull_up: [0, 0], hammer_curl: [12, 20] }],
-  ['Leg day', { squat: [100, 155], romanian_deadlift: [80, 120], leg_press: [140, 220], cable_crunch: [30, 48] }],
+  [
+    'Pull day',
+    { deadlift: [130, 195], barbell_row: [65, 88], pull_up: [0, 0], hammer_curl: [12, 20] },
+  ],
+  [
+    'Leg day',
+    {
+      squat: [100, 155],
+      romanian_deadlift: [80, 120],
+      leg_press: [140, 220],
+      cable_crunch: [30, 48],
+    },
+  ],
 ];
 
 /** Returns a repeatable number from −0.5 to 0.5. */
@@ -23,7 +34,9 @@ function buildSplitWorkout(index: number, ageDays: number, progress: number): Wo
   const entries = Object.entries(weightsByExerciseId).map(([exerciseId, [firstKg, lastKg]]) => {
     const targetKg = (firstKg + (lastKg - firstKg) * progress) * (isDeload ? 0.8 : 1);
     const weightKg = Math.round(targetKg / 2.5) * 2.5;
-    const reps = Math.round(6 + 3 * getNoise(index + firstKg) + (weightKg === 0 ? 8 * progress : 0));
+    const reps = Math.round(
+      6 + 3 * getNoise(index + firstKg) + (weightKg === 0 ? 8 * progress : 0),
+    );
     const workingSets = [reps, reps, reps - 1].map((setReps) => buildSet(weightKg, setReps));
     return [exerciseId, [buildSet(weightKg > 0 ? 20 : 0, 5, { isWarmup: true }), ...workingSets]];
   });
@@ -39,7 +52,9 @@ export function buildTrainingHistory(
   dayCount: number,
   isPaused: (ageDays: number) => boolean = () => false,
 ): { workout: WorkoutSession[]; bodyEntry: BodyEntry[] } {
-  const ages = Array.from({ length: dayCount }, (_, index) => dayCount - 1 - index).filter((age) => !isPaused(age));
+  const ages = Array.from({ length: dayCount }, (_, index) => dayCount - 1 - index).filter(
+    (age) => !isPaused(age),
+  );
   return {
     workout: ages
       .filter((age) => [1, 2, 4, 6].includes(age % 7) && getNoise(age) > -0.38)

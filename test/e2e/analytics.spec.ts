@@ -1,15 +1,26 @@
 import { buildBodyEntry, buildSet, buildWorkout } from '../builders/rows';
 import { buildMeetWorkout } from '../builders/statistics';
 import type { Account } from './support/Account';
-import { addWeighIn, dragAcrossChart, getDateDaysAgo, openBodyLog, openSegment } from './support/analyticsActions';
+import {
+  addWeighIn,
+  dragAcrossChart,
+  getDateDaysAgo,
+  openBodyLog,
+  openSegment,
+} from './support/analyticsActions';
 import { createAccount, expect, test } from './support/fixtures';
 
 async function fetchStoredBodyweights(account: Account): Promise<number[]> {
-  const stats = await account.request<{ dotsSnapshots: { bodyweightKg: number }[] }>('GET', '/stats');
+  const stats = await account.request<{ dotsSnapshots: { bodyweightKg: number }[] }>(
+    'GET',
+    '/stats',
+  );
   return stats.dotsSnapshots.map((snapshot) => snapshot.bodyweightKg);
 }
 
-test('dragging the power chart names the lift and set of a point, with a haptic', async ({ openApp }) => {
+test('dragging the power chart names the lift and set of a point, with a haptic', async ({
+  openApp,
+}) => {
   const account = await createAccount({
     workout: [
       buildWorkout(getDateDaysAgo(8), { deadlift: [buildSet(180, 5)] }),
@@ -42,7 +53,10 @@ test('selecting a day of the heatmap shows its workouts', async ({ openApp }) =>
 
 test('editing, then deleting a body entry corrects DOTS on the server', async ({ openApp }) => {
   const date = getDateDaysAgo(0);
-  const account = await createAccount({ workout: [buildMeetWorkout(date)], bodyEntry: [buildBodyEntry(date, 83)] });
+  const account = await createAccount({
+    workout: [buildMeetWorkout(date)],
+    bodyEntry: [buildBodyEntry(date, 83)],
+  });
   const { page } = await openApp(account);
   await openBodyLog(page);
 
@@ -69,13 +83,17 @@ test('a weigh-in entered offline uploads on reconnect', async ({ openApp }) => {
   await expect.poll(() => account.fetchRows('bodyEntry')).toMatchObject([{ weightKg: 82.4 }]);
 });
 
-test('date shift: a weigh-in on 12 June in Los Angeles stays on 12 June in Tokyo', async ({ openApp }) => {
+test('date shift: a weigh-in on 12 June in Los Angeles stays on 12 June in Tokyo', async ({
+  openApp,
+}) => {
   const account = await createAccount({ bodyEntry: [buildBodyEntry('2026-06-05', 81)] });
   const now = new Date('2026-06-12T22:00:00-07:00');
   const losAngeles = await openApp(account, { timezoneId: 'America/Los_Angeles', now });
   await openSegment(losAngeles.page, 'body');
   await addWeighIn(losAngeles.page, '80');
-  await expect.poll(() => account.fetchRows('bodyEntry')).toContainEqual(expect.objectContaining({ date: '2026-06-12' }));
+  await expect
+    .poll(() => account.fetchRows('bodyEntry'))
+    .toContainEqual(expect.objectContaining({ date: '2026-06-12' }));
 
   const tokyo = await openApp(account, { timezoneId: 'Asia/Tokyo', now });
 

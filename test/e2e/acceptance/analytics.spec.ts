@@ -23,7 +23,9 @@ test('acceptance check 1: a new account needs more data in every chart', async (
   }
 });
 
-test('acceptance check 3: singles of 200, 140 and 240 kg at 83 kg score 404.6, Advanced', async ({ openApp }) => {
+test('acceptance check 3: singles of 200, 140 and 240 kg at 83 kg score 404.6, Advanced', async ({
+  openApp,
+}) => {
   const account = await createAccount({ workout: [buildMeetWorkout(getDateDaysAgo(1))] });
   const { page } = await openApp(account);
 
@@ -36,7 +38,9 @@ test('acceptance check 3: singles of 200, 140 and 240 kg at 83 kg score 404.6, A
   await expect(scoreCard).toContainText('From your heaviest lifts: 391.6 (580 kg)');
 });
 
-test('acceptance check 4: four weekly entries give −0.5 kg/week and a dashed forecast', async ({ openApp }) => {
+test('acceptance check 4: four weekly entries give −0.5 kg/week and a dashed forecast', async ({
+  openApp,
+}) => {
   const { page } = await openApp(await createAccount());
   await openSegment(page, 'body');
 

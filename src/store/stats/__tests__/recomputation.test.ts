@@ -28,11 +28,15 @@ const WEEKLY_TARGETS = [{ weekStart: '2024-01-01', dayCount: 3 }];
 
 /** A few ids, so that most saves edit an existing row and most deletions hit one. */
 const idArbitrary = fc.nat(7).map((index) => `row-${index}`);
-const dateArbitrary = fc.oneof(fc.nat(14), fc.nat(120)).map((age) => addDaysToDate(FIRST_TODAY, -age));
+const dateArbitrary = fc
+  .oneof(fc.nat(14), fc.nat(120))
+  .map((age) => addDaysToDate(FIRST_TODAY, -age));
 const setsArbitrary = fc.array(
   fc
     .tuple(fc.constantFrom(0, 60, 90, 100), fc.integer({ min: 1, max: 15 }), fc.nat(4))
-    .map(([weightKg, reps, warmupDraw]) => buildSet(weightKg, reps, { isWarmup: warmupDraw === 0 })),
+    .map(([weightKg, reps, warmupDraw]) =>
+      buildSet(weightKg, reps, { isWarmup: warmupDraw === 0 }),
+    ),
   { minLength: 1, maxLength: 3 },
 );
 const workoutArbitrary = fc
@@ -99,7 +103,10 @@ test('memoized statistics equal a full recomputation after every random edit', a
   const property = fc.asyncProperty(editsArbitrary, async (edits) => {
     let today = FIRST_TODAY;
     const store = createTestStore({ today });
-    const rows = { workout: new Map<string, WorkoutSession>(), bodyEntry: new Map<string, BodyEntry>() };
+    const rows = {
+      workout: new Map<string, WorkoutSession>(),
+      bodyEntry: new Map<string, BodyEntry>(),
+    };
 
     for (const edit of edits) {
       if ('workout' in edit) {

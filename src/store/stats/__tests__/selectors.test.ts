@@ -38,7 +38,10 @@ test('deleting the only body entry removes DOTS from the upload', async () => {
 
   await store.dispatch(deleteRow('bodyEntry', BODY_ENTRY.id));
 
-  expect(selectStatsUpload(store.getState())).toMatchObject({ dotsSnapshots: [], currentTier: null });
+  expect(selectStatsUpload(store.getState())).toMatchObject({
+    dotsSnapshots: [],
+    currentTier: null,
+  });
 });
 
 test('DOTS expires at the midnight on which its body entry leaves the window', () => {
