@@ -15,8 +15,8 @@ import { selectExercisesById } from '../exercises/selectors';
 import { selectBodyEntries, selectProfile, selectWorkouts } from '../rows/selectors';
 import type { RootState } from '../types';
 
-/** No screen shows DOTS before onboarding, so the fallback is never displayed. */
-function selectSex(state: RootState): Sex {
+/** No screen uses it before onboarding, so the fallback is never displayed. */
+export function selectSex(state: RootState): Sex {
   return selectProfile(state)?.sex ?? 'm';
 }
 
