@@ -8,9 +8,13 @@ from ironline.auth.models import DeletedAccount, User
 from ironline.auth.service import load_user
 from ironline.auth.sessions import revoke_user_sessions
 from ironline.config import Settings
+from ironline.crews.membership import leave_all_crews
 from ironline.database import Database
+from ironline.feed.visibility import load_audience_ids
+from ironline.media.storage import delete_user_media
 from ironline.oauth.identities import load_identities
 from ironline.oauth.models import OAuthGrant, OAuthIdentity
+from ironline.realtime.events import CREW_CHANGED
 from ironline.realtime.hub import EventHub
 
 
@@ -24,11 +28,15 @@ def erase_account(
     with database.write() as session:
         user = load_user(session, user_id)
         identities = load_identities(session, user_id)
+        audience_ids = load_audience_ids(session, user_id)
+        leave_all_crews(session, user_id)
         _delete_unredeemed_grants(session, user, identities)
         revoked_session_ids = revoke_user_sessions(session, user_id)
         session.delete(user)
         session.add(DeletedAccount(user_id_digest=compute_digest(settings, user_id)))
     hub.close_sessions(revoked_session_ids)
+    hub.publish(audience_ids, CREW_CHANGED)
+    delete_user_media(settings, user_id)
     return identities
 
 
