@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
 import { accountScreens } from '../features/account';
-import { authScreens } from '../features/auth';
+import { authScreens, useSessionEndToast } from '../features/auth';
 import { useProfileLanguage } from '../features/language';
 import { onboardingScreens } from '../features/onboarding';
 import { useAppSelector } from '../store/hooks';
@@ -23,6 +23,7 @@ const SCREENS_BY_STAGE = {
 export function RootNavigator(): ReactElement {
   const stage = useAppSelector(selectAppStage);
   useProfileLanguage();
+  useSessionEndToast();
 
   if (stage === 'starting' || stage === 'awaitingPull') return <LoadingScreen />;
   if (stage === 'loadFailed') return <LoadFailedScreen />;

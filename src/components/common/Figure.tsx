@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { colors, type TextVariant } from '../../constants/theme';
 import { AppText } from './AppText';
@@ -26,9 +27,14 @@ export function Figure({
         <AppText
           variant="caption"
           color={colors.textSecondary}
-          style={{ lineHeight: undefined }}
+          style={styles.unit}
         >{` ${unit}`}</AppText>
       ) : null}
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  // A nested text's own line height would clip the number on Android.
+  unit: { lineHeight: undefined },
+});

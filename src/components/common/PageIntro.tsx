@@ -3,24 +3,31 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
 
 interface PageIntroProps {
+  icon: IconName;
   title: string;
   message: string;
 }
 
-/** The title and explanation at the top of a form. */
-export function PageIntro({ title, message }: PageIntroProps): ReactElement {
+/** The icon, title and explanation at the top of a form. */
+export function PageIntro({ icon, title, message }: PageIntroProps): ReactElement {
   return (
     <View style={styles.intro}>
-      <AppText variant="heading" role="heading">
+      <IconCircle icon={icon} color={colors.violetLight} size={64} />
+      <AppText variant="heading" role="heading" isCentered style={styles.text}>
         {title}
       </AppText>
-      <AppText color={colors.textSecondary}>{message}</AppText>
+      <AppText color={colors.textSecondary} isCentered style={styles.text}>
+        {message}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.xs, paddingVertical: spacing.sm },
+  intro: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.md },
+  text: { alignSelf: 'stretch' },
 });

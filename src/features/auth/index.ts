@@ -9,6 +9,7 @@ export { RequestError } from './components/RequestError';
 export { useCredentialRules } from './hooks/useCredentialRules';
 export { useOauthFlow } from './hooks/useOauthFlow';
 export { useRequestForm } from './hooks/useRequestForm';
+export { useSessionEndToast } from './hooks/useSessionEndToast';
 
 export const authScreens = {
   SignIn: { component: SignInScreen },

@@ -1,19 +1,13 @@
-import { FormikProvider } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { useRequestPasswordResetMutation } from '../../../api/api.generated';
-import { Button } from '../../../components/common/Button';
-import { PageIntro } from '../../../components/common/PageIntro';
-import { Screen } from '../../../components/common/Screen';
-import { StackHeader } from '../../../components/common/StackHeader';
-import { colors } from '../../../constants/theme';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useCredentialRules } from '../hooks/useCredentialRules';
 import { useRequestForm } from '../hooks/useRequestForm';
+import { AuthFormScreen } from './AuthFormScreen';
 import { EmailField } from './EmailField';
-import { RequestError } from './RequestError';
 import { ResetCodeForm } from './ResetCodeForm';
 
 interface PasswordResetFlowProps {
@@ -46,21 +40,18 @@ export function PasswordResetFlow({
     return <ResetCodeForm email={recipient} onRequestAgain={() => setRecipient(null)} />;
 
   return (
-    <FormikProvider value={form}>
-      <Screen accentColor={colors.violet} header={<StackHeader />}>
-        <PageIntro title={t('auth.reset.title')} message={t('auth.reset.message')} />
-        <EmailField
-          readOnly={!isEmailEditable}
-          enterKeyHint="send"
-          onSubmitEditing={() => form.handleSubmit()}
-        />
-        <RequestError error={form.status} />
-        <Button
-          label={t('auth.reset.sendCode')}
-          isLoading={form.isSubmitting}
-          onPress={form.handleSubmit}
-        />
-      </Screen>
-    </FormikProvider>
+    <AuthFormScreen
+      form={form}
+      icon="lock-reset"
+      title={t('auth.reset.title')}
+      message={t('auth.reset.message')}
+      submitLabel={t('auth.reset.sendCode')}
+    >
+      <EmailField
+        readOnly={!isEmailEditable}
+        enterKeyHint="send"
+        onSubmitEditing={() => form.handleSubmit()}
+      />
+    </AuthFormScreen>
   );
 }

@@ -1,24 +1,18 @@
-import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import { useConfirmPasswordResetMutation } from '../../../api/api.generated';
-import { Button } from '../../../components/common/Button';
 import { FormNumberField } from '../../../components/common/forms/FormNumberField';
 import { useToast } from '../../../components/common/overlays/ToastProvider';
-import { PageIntro } from '../../../components/common/PageIntro';
-import { Screen } from '../../../components/common/Screen';
-import { StackHeader } from '../../../components/common/StackHeader';
-import { colors } from '../../../constants/theme';
 import { LIMITS } from '../../../domain/limits.generated';
 import { toAsciiDigits } from '../../../domain/numberInput';
 import { useAppDispatch } from '../../../store/hooks';
 import { openSession } from '../../../store/session/thunks';
 import { useCredentialRules } from '../hooks/useCredentialRules';
 import { useRequestForm } from '../hooks/useRequestForm';
+import { AuthFormScreen } from './AuthFormScreen';
 import { NewPasswordField } from './PasswordField';
-import { RequestError } from './RequestError';
 import { TextLink } from './TextLink';
 
 interface ResetCodeFormProps {
@@ -48,27 +42,22 @@ export function ResetCodeForm({ email, onRequestAgain }: ResetCodeFormProps): Re
   });
 
   return (
-    <FormikProvider value={form}>
-      <Screen accentColor={colors.violet} header={<StackHeader onBack={onRequestAgain} />}>
-        <PageIntro
-          title={t('auth.reset.codeTitle')}
-          message={t('auth.reset.codeMessage', { email })}
-        />
-        <FormNumberField
-          name="code"
-          label={t('auth.reset.code')}
-          isInteger
-          autoComplete="one-time-code"
-        />
-        <NewPasswordField name="newPassword" label={t('auth.newPassword')} />
-        <RequestError error={form.status} />
-        <Button
-          label={t('auth.savePassword')}
-          isLoading={form.isSubmitting}
-          onPress={form.handleSubmit}
-        />
-        <TextLink label={t('auth.reset.requestAgain')} onPress={onRequestAgain} />
-      </Screen>
-    </FormikProvider>
+    <AuthFormScreen
+      form={form}
+      icon="email-fast-outline"
+      title={t('auth.reset.codeTitle')}
+      message={t('auth.reset.codeMessage', { email })}
+      submitLabel={t('auth.savePassword')}
+      onBack={onRequestAgain}
+      alternatives={<TextLink label={t('auth.reset.requestAgain')} onPress={onRequestAgain} />}
+    >
+      <FormNumberField
+        name="code"
+        label={t('auth.reset.code')}
+        isInteger
+        autoComplete="one-time-code"
+      />
+      <NewPasswordField name="newPassword" label={t('auth.newPassword')} />
+    </AuthFormScreen>
   );
 }

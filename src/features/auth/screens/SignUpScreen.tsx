@@ -1,21 +1,15 @@
-import { FormikProvider } from 'formik';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { object } from 'yup';
 
 import { useSignUpMutation } from '../../../api/api.generated';
-import { Button } from '../../../components/common/Button';
-import { PageIntro } from '../../../components/common/PageIntro';
-import { Screen } from '../../../components/common/Screen';
-import { StackHeader } from '../../../components/common/StackHeader';
-import { colors } from '../../../constants/theme';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppDispatch } from '../../../store/hooks';
 import { openSession } from '../../../store/session/thunks';
+import { AuthFormScreen } from '../components/AuthFormScreen';
 import { EmailField } from '../components/EmailField';
 import { NewPasswordField } from '../components/PasswordField';
-import { RequestError } from '../components/RequestError';
 import { SocialSignIn } from '../components/SocialSignIn';
 import { TextLink } from '../components/TextLink';
 import { useCredentialRules } from '../hooks/useCredentialRules';
@@ -37,20 +31,21 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
   });
 
   return (
-    <FormikProvider value={form}>
-      <Screen accentColor={colors.violet} header={<StackHeader />}>
-        <PageIntro title={t('auth.signUpTitle')} message={t('auth.signUpMessage')} />
-        <EmailField enterKeyHint="next" onSubmitEditing={() => passwordRef.current?.focus()} />
-        <NewPasswordField ref={passwordRef} name="password" label={t('auth.password')} />
-        <RequestError error={form.status} />
-        <Button
-          label={t('auth.signUp')}
-          isLoading={form.isSubmitting}
-          onPress={form.handleSubmit}
-        />
-        <SocialSignIn />
-        <TextLink label={t('auth.privacyLink')} onPress={() => navigation.navigate('Privacy')} />
-      </Screen>
-    </FormikProvider>
+    <AuthFormScreen
+      form={form}
+      icon="account-plus-outline"
+      title={t('auth.signUpTitle')}
+      message={t('auth.signUpMessage')}
+      submitLabel={t('auth.signUp')}
+      alternatives={
+        <>
+          <SocialSignIn />
+          <TextLink label={t('auth.privacyLink')} onPress={() => navigation.navigate('Privacy')} />
+        </>
+      }
+    >
+      <EmailField enterKeyHint="next" onSubmitEditing={() => passwordRef.current?.focus()} />
+      <NewPasswordField ref={passwordRef} name="password" label={t('auth.password')} />
+    </AuthFormScreen>
   );
 }

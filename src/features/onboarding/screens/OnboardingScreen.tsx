@@ -14,6 +14,14 @@ import { SignOutButton } from '../../account';
 import { StepFields } from '../components/StepFields';
 import { STEPS, useOnboardingForm } from '../hooks/useOnboardingForm';
 
+const STEP_ICONS = {
+  locale: 'hand-wave-outline',
+  personal: 'account-outline',
+  experience: 'weight-lifter',
+  mode: 'target',
+  gym: 'map-marker-outline',
+} as const;
+
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const { form, step, openPreviousStep } = useOnboardingForm();
@@ -51,6 +59,7 @@ export function OnboardingScreen(): ReactElement {
         }
       >
         <PageIntro
+          icon={STEP_ICONS[step]}
           title={t(`onboarding.${step}.title`)}
           message={t(`onboarding.${step}.message`)}
         />
