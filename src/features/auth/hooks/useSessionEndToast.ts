@@ -1,15 +1,24 @@
-import { addListener } from '@reduxjs/toolkit';
+import {
+  type Action,
+  addListener,
+  type Dispatch,
+  type UnsubscribeListener,
+} from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
 import { tokenRefused } from '../../../api/baseApi';
 import { useToast } from '../../../components/common/overlays/ToastProvider';
-import { useAppDispatch } from '../../../store/hooks';
+
+/** The listener middleware answers `addListener` with a function that removes the listener. */
+type ListenerDispatch = ((action: Action<'listenerMiddleware/add'>) => UnsubscribeListener) &
+  Dispatch;
 
 /** Tells the user why a refused token has just returned them to Sign-in. */
 export function useSessionEndToast(): void {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const dispatch = useDispatch<ListenerDispatch>();
   const showToast = useToast();
 
   useEffect(() => {
