@@ -2,7 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { Screen } from '../components/common/Screen';
+import { AnalyticsScreen } from '../features/analytics';
 import { LogScreen } from '../features/history';
+import { ProfileScreen } from '../features/profile';
+import { ActiveWorkoutBar } from '../features/workout';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -18,15 +21,16 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => (
         <>
+          <ActiveWorkoutBar />
           <TabBar {...props} />
         </>
       )}
     >
       <Tabs.Screen name="Home" component={EmptyTab} />
       <Tabs.Screen name="Log" component={LogScreen} />
-      <Tabs.Screen name="Analytics" component={EmptyTab} />
+      <Tabs.Screen name="Analytics" component={AnalyticsScreen} />
       <Tabs.Screen name="Social" component={EmptyTab} />
-      <Tabs.Screen name="Profile" component={EmptyTab} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
   );
 }
