@@ -16,6 +16,7 @@ import historyTexts from './history.json';
 import homeTexts from './home.json';
 import importTexts from './import.json';
 import jobsTexts from './jobs.json';
+import mediaTexts from './media.json';
 import onboardingTexts from './onboarding.json';
 import partnersTexts from './partners.json';
 import photosTexts from './photos.json';
@@ -47,6 +48,7 @@ export default {
   home: homeTexts,
   import: importTexts,
   jobs: jobsTexts,
+  media: mediaTexts,
   onboarding: onboardingTexts,
   partners: partnersTexts,
   photos: photosTexts,
