@@ -5,6 +5,7 @@ import { baseApi } from '../api/baseApi';
 import type { Services } from '../services/types';
 import { registerClockListeners } from './clock/listeners';
 import { registerPersistenceListeners } from './persistence/listeners';
+import { registerRealtimeListeners } from './realtime/listeners';
 import { rootReducer } from './rootReducer';
 import { registerSessionListeners } from './session/listeners';
 import { registerSyncListeners } from './sync/listeners';
@@ -19,6 +20,7 @@ export function createStore(services: Services, preloadedState?: Partial<RootSta
   const { startListening } = listenerMiddleware;
   registerClockListeners(startListening);
   registerPersistenceListeners(startListening);
+  registerRealtimeListeners(startListening);
   registerSessionListeners(startListening);
   registerSyncListeners(startListening);
 

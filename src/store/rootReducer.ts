@@ -6,8 +6,10 @@ import { activeWorkoutSlice } from './activeWorkout/activeWorkoutSlice';
 import { editedWorkoutSlice } from './activeWorkout/editedWorkoutSlice';
 import { cacheSlice } from './cache/cacheSlice';
 import { clockSlice } from './clock/clockSlice';
+import { heartsSlice } from './hearts/heartsSlice';
 import { noticesSlice } from './notices/noticesSlice';
 import { queueSlice } from './queue/queueSlice';
+import { realtimeSlice } from './realtime/realtimeSlice';
 import { sessionClosed } from './session/actions';
 import { sessionSlice } from './session/sessionSlice';
 import { storageStatusSlice } from './storageStatus/storageStatusSlice';
@@ -21,8 +23,10 @@ const reduceSlices = combineSlices(
   clockSlice,
   connectionSlice,
   editedWorkoutSlice,
+  heartsSlice,
   noticesSlice,
   queueSlice,
+  realtimeSlice,
   sessionSlice,
   storageStatusSlice,
   syncSlice,

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type {
   BodyEntry,
   Exercise,
@@ -9,10 +11,13 @@ import type {
 } from '../../src/domain/types';
 
 const HOUR_MS = 3_600_000;
+/** Keeps the ids of test processes that share a database apart. */
+const ID_PREFIX = randomUUID().slice(0, -12);
 let nextIdNumber = 1;
 
+/** Returns a UUID that sorts after the previous one. */
 export function buildId(): string {
-  return `00000000-0000-4000-8000-${String(nextIdNumber++).padStart(12, '0')}`;
+  return ID_PREFIX + String(nextIdNumber++).padStart(12, '0');
 }
 
 export function buildSet(weightKg: number, reps: number, fields: Partial<SetEntry> = {}): SetEntry {

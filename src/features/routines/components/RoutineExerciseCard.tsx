@@ -9,7 +9,7 @@ import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { Stepper } from '../../../components/common/Stepper';
 import { Touchable } from '../../../components/common/Touchable';
-import { colors, controlSizes, spacing } from '../../../constants/theme';
+import { colors, controlSizes, radii, spacing } from '../../../constants/theme';
 import { LIMITS } from '../../../domain/limits.generated';
 import { useExerciseName } from '../../exercises';
 import { useReorderHandle } from '../../workout';
@@ -54,6 +54,7 @@ export function RoutineExerciseCard({
         <IconButton
           icon="dots-vertical"
           label={t('workout.exercise.options', { name })}
+          testID="routine-exercise-menu"
           variant="ghost"
           onPress={onOpenMenu}
         />
@@ -101,5 +102,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingBottom: spacing.sm,
   },
-  stepper: { flexGrow: 1 },
+  stepper: { flexGrow: 1, borderRadius: radii.pill, backgroundColor: colors.raised },
 });
