@@ -2,9 +2,11 @@ import { LIMITS } from '../limits.generated';
 import type { WeightUnit } from '../types';
 import { getCell } from './cells';
 import type { Header } from './findHeader';
+import { memoizeByText } from './memoizeByText';
 import { isEmptyRow, type CsvRow } from './readCsvRows';
 import { SetParser, type Rejection } from './SetParser';
 import { REQUIRED_FIELDS, type ParsedSet, type SkippedRow } from './types';
+import { toLookupKey } from './words';
 
 const MAX_REPORTED_VALUE_LENGTH = 60;
 
@@ -31,6 +33,7 @@ export class RowCollector {
   readonly skippedRows: SkippedRow[] = [];
   readonly setParser: SetParser;
   private readonly minCellCount: number;
+  private readonly toLookupKey = memoizeByText(toLookupKey);
 
   constructor(
     private readonly header: Header,
@@ -77,7 +80,7 @@ export class RowCollector {
   private getWorkout(cells: string[], lineNumber: number): WorkoutRows {
     const { date, startTime, workoutId, workoutName } = this.header.columns;
     const dateText = getCell(cells, date).trim();
-    const identity = getCell(cells, workoutId ?? workoutName).trim();
+    const identity = this.toLookupKey(getCell(cells, workoutId ?? workoutName));
     const key = `${dateText}\n${startTime === date ? '' : getCell(cells, startTime)}\n${identity}`;
     let workout = this.workouts.get(key);
     if (workout === undefined) {

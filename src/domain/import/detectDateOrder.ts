@@ -4,6 +4,8 @@ import type { DateOrder } from './types';
 
 const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst', 'yearFirst'];
 const ORDER_DEPENDENT_DATE = /(^|\D)\d{1,2}[./-] ?\d{1,2}[./-] ?\d{2,4}(\D|$)/;
+/** No language writes the month first with dots. */
+const DOTTED_DATE = /^\d{1,2}\. ?\d{1,2}\./;
 
 interface DateCell {
   dateText: string;
@@ -28,7 +30,7 @@ export function detectDateOrder(cells: readonly DateCell[]): DateOrder {
       const date = dates[index];
       return date === undefined ? [] : [{ order, date }];
     });
-    if (new Set(readings.map(({ date }) => date)).size > 1) {
+    if (new Set(readings.map(({ date }) => date)).size > 1 && !DOTTED_DATE.test(value)) {
       throw new ImportError({ code: 'ambiguous_dates', lineNumber, value, readings });
     }
   });

@@ -4,7 +4,7 @@ const PUNCTUATION = /[_[\]{}:;"*+&–—·॰\u200e\u200f]/g;
 
 /** Returns the lowercase words of `text`, without accents or punctuation. */
 export function toWords(text: string): string[] {
-  return splitIntoWords(text.replace(PUNCTUATION, ' '));
+  return splitIntoWords(text.normalize('NFKC').replace(PUNCTUATION, ' '));
 }
 
 /** Returns a form of `text` that is equal for all its spellings: `Workout-Name` and `workout_name`. */

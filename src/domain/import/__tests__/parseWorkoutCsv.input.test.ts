@@ -94,6 +94,16 @@ test('one unambiguous date decides the order of all', () => {
   expect(workouts.map(({ date }) => date)).toEqual(['2025-03-04', '2025-03-14']);
 });
 
+test('a date with dots has the day first', () => {
+  expect(parse(`${HEADER}\n03.04.2025,Squat,100,5,`).workouts[0]?.date).toBe('2025-04-03');
+});
+
+test('another spelling of its name does not split a workout', () => {
+  const { workouts } = parse(`Workout Name,${HEADER}\nLeg day,${ROW}\nLEG\u00a0DAY,${ROW}`);
+
+  expect(workouts).toHaveLength(1);
+});
+
 test('dateOrder resolves ambiguous dates', () => {
   const { workouts } = parse(`${HEADER}\n03/04/2025,Squat,100,5,`, { dateOrder: 'dayFirst' });
 
