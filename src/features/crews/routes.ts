@@ -1,3 +1,5 @@
 export type CrewsRoutes = {
   Crew: { crewId: string };
+  CrewMembers: { crewId: string };
+  SharedWorkout: { workoutId: string };
 };

@@ -1,1 +1,7 @@
-export const gymLocationScreens = {};
+import { GymLocationScreen } from './screens/GymLocationScreen';
+
+export { GymLocationPicker } from './components/GymLocationPicker';
+
+export const gymLocationScreens = {
+  GymLocation: { component: GymLocationScreen },
+};

@@ -1,1 +1,3 @@
-export {};
+export { TrainTogetherSummary } from './components/TrainTogetherSummary';
+export { useSocialBadgeCount } from './hooks/useSocialBadgeCount';
+export { SocialScreen } from './screens/SocialScreen';

@@ -1,0 +1,3 @@
+export { FeedList } from './components/FeedList';
+export { HeartButton } from './components/HeartButton';
+export { useLifterName } from './hooks/useLifterName';

@@ -1,0 +1,2 @@
+export { BlockedLifters } from './components/BlockedLifters';
+export { LifterMenu } from './components/LifterMenu';

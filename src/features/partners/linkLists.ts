@@ -1,0 +1,1 @@
+export const PARTNER_LINK_LISTS = ['accepted', 'incoming', 'sent'] as const;
