@@ -5,6 +5,7 @@ import { Screen } from '../components/common/Screen';
 import { AnalyticsScreen } from '../features/analytics';
 import { LogScreen } from '../features/history';
 import { ProfileScreen } from '../features/profile';
+import { SocialScreen, useSocialBadgeCount } from '../features/social';
 import { ActiveWorkoutBar } from '../features/workout';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -16,6 +17,7 @@ function EmptyTab(): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  const socialBadgeCount = useSocialBadgeCount();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -29,7 +31,11 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen name="Home" component={EmptyTab} />
       <Tabs.Screen name="Log" component={LogScreen} />
       <Tabs.Screen name="Analytics" component={AnalyticsScreen} />
-      <Tabs.Screen name="Social" component={EmptyTab} />
+      <Tabs.Screen
+        name="Social"
+        component={SocialScreen}
+        options={{ tabBarBadge: socialBadgeCount > 0 ? socialBadgeCount : undefined }}
+      />
       <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
   );
