@@ -1,14 +1,17 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBodyEntry, buildProfile } from '../../../../test/builders/rows';
 import { createTestStore, TEST_USER_ID } from '../../../../test/support/createTestStore';
 import { renderWithProviders } from '../../../../test/support/renderWithProviders';
 import type { BodyEntry, WeightUnit } from '../../../domain/types';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { RootRoutes } from '../../../navigation/routes';
 import { selectBodyEntries } from '../../../store/rows/selectors';
 import { BodyEntryFormScreen } from '../screens/BodyEntryFormScreen';
+import { BodyLogScreen } from '../screens/BodyLogScreen';
 
 const TODAY = '2026-01-12';
+const Stack = createNativeStackNavigator<RootRoutes>();
 
 interface FormOptions {
   entries?: BodyEntry[];
@@ -16,12 +19,18 @@ interface FormOptions {
   units?: WeightUnit;
 }
 
-/** Renders the form, and returns a function that reads the saved entries. */
+/** Opens the form from the Body Log, and returns a function that reads the saved entries. */
 function renderForm({ entries = [], entryId, units = 'kg' }: FormOptions = {}): () => BodyEntry[] {
   const rows = { profile: [buildProfile(TEST_USER_ID, { units })], bodyEntry: entries };
   const store = createTestStore({ rows, today: TODAY });
-  const props = { route: { params: entryId && { entryId } } } as ScreenProps<'BodyEntryForm'>;
-  renderWithProviders(<BodyEntryFormScreen {...props} />, { store });
+  renderWithProviders(
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="BodyLog" component={BodyLogScreen} />
+      <Stack.Screen name="BodyEntryForm" component={BodyEntryFormScreen} initialParams={{ entryId }} />
+    </Stack.Navigator>,
+    { store },
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Weigh in' }));
   return () => selectBodyEntries(store.getState());
 }
 
