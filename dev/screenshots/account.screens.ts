@@ -1,7 +1,13 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
+import { buildPartitionKey } from '../../src/store/persistence/keys';
 import { createAccount, expect, t, test } from '../../test/e2e/support/fixtures';
-import { fillField, openSettings, pressButton } from '../../test/e2e/support/accountActions';
+import {
+  fillField,
+  openSettings,
+  pressButton,
+  signIn,
+} from '../../test/e2e/support/accountActions';
 import { PROVIDER_BUTTON_NAME } from '../../test/e2e/support/localProvider';
 import { capture } from './capture';
 
@@ -103,4 +109,28 @@ test('account', async ({ openApp }) => {
   await capture(page, 'account-offline');
   await pressButton(page, t('account.signOut'));
   await capture(page, 'account-sign-out');
+});
+
+test('an account that cannot be opened', async ({ openApp }) => {
+  const account = await createAccount();
+  const device = await openApp(account);
+  const { page } = device;
+  const profileKey = buildPartitionKey(account.userId, 'profile', 'all');
+  await page.getByTestId('tab-Home').waitFor();
+
+  await page.evaluate((key) => localStorage.setItem(key, 'corrupt'), profileKey);
+  await device.relaunch();
+  await expect(page.getByText(t('account.loadFailed'))).toBeVisible();
+  await capture(page, 'startup-load-failed');
+
+  await pressButton(page, t('account.signOut'));
+  await page.getByTestId('confirm-button').click();
+  const syncRoute = new Promise<Route>((resolve) => void page.route('**/sync', resolve));
+  await signIn(page, account.email, account.password);
+  await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
+  await capture(page, 'startup-downloading');
+
+  await (await syncRoute).abort();
+  await expect(page.getByText(t('account.firstDownloadFailed'))).toBeVisible();
+  await capture(page, 'startup-download-failed');
 });

@@ -14,6 +14,7 @@ function readSources(directory: string, fileNamePattern: RegExp): string {
 }
 
 const appSource = readSources('src', /\.tsx?$/);
+const configSource = readFileSync(path.join(REPOSITORY_ROOT, 'app.config.js'), 'utf8');
 const serverSource = readSources('server/ironline', /\.py$/);
 
 /** Matches the keys that a template such as `terms.unit.${unit}` can produce. */
@@ -28,6 +29,7 @@ function isKeyUsed(key: string): boolean {
   return (
     appSource.includes(`'${key}'`) ||
     appSource.includes(`"${key}"`) ||
+    configSource.includes(key) ||
     templatePatterns.some((pattern) => pattern.test(key))
   );
 }

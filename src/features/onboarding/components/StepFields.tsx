@@ -8,6 +8,7 @@ import { SelectField } from '../../../components/common/forms/SelectField';
 import { colors, spacing } from '../../../constants/theme';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useServices } from '../../../services/ServicesContext';
+import { GymLocationPicker } from '../../gymLocation';
 import { changeLanguage, LANGUAGE_OPTIONS } from '../../language';
 import {
   ExperienceCards,
@@ -70,7 +71,7 @@ export function StepFields({ step }: { step: Step }): ReactElement {
         </>
       );
     case 'gym':
-      return <></>;
+      return <GymLocationPicker />;
   }
 }
 

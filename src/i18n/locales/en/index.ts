@@ -26,6 +26,7 @@ import routinesTexts from './routines.json';
 import settingsTexts from './settings.json';
 import socialTexts from './social.json';
 import syncTexts from './sync.json';
+import systemPromptsTexts from './systemPrompts.json';
 import termsTexts from './terms.json';
 import workoutTexts from './workout.json';
 
@@ -58,6 +59,7 @@ export default {
   settings: settingsTexts,
   social: socialTexts,
   sync: syncTexts,
+  systemPrompts: systemPromptsTexts,
   terms: termsTexts,
   workout: workoutTexts,
 };
