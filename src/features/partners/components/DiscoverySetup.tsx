@@ -4,10 +4,8 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '../../../components/common/EmptyState';
-import { HeroCard } from '../../../components/common/HeroCard';
-import { IconCircle } from '../../../components/common/IconCircle';
 import { PageIntro } from '../../../components/common/PageIntro';
-import { colors, spacing } from '../../../constants/theme';
+import { spacing } from '../../../constants/theme';
 import { GymLocationPicker } from '../../gymLocation';
 import { ConsentSheet } from './ConsentSheet';
 import { LinkOverview } from './LinkOverview';
@@ -36,13 +34,11 @@ export function DiscoverySetup({ hasGymLocation }: { hasGymLocation: boolean }):
         />
       ) : (
         <>
-          <HeroCard>
-            <IconCircle icon="map-marker-radius-outline" color={colors.violet} size={48} />
-            <PageIntro
-              title={t('partners.setup.locationTitle')}
-              message={t('gymLocation.privacy')}
-            />
-          </HeroCard>
+          <PageIntro
+            icon="map-marker-radius-outline"
+            title={t('partners.setup.locationTitle')}
+            message={t('gymLocation.privacy')}
+          />
           <GymLocationPicker />
         </>
       )}
