@@ -1,1 +1,7 @@
-export const recoveryScreens = {};
+import { RecoveryScreen } from './screens/RecoveryScreen';
+
+export { ReadinessSummary } from './components/ReadinessSummary';
+
+export const recoveryScreens = {
+  Recovery: { component: RecoveryScreen },
+};
