@@ -4,14 +4,14 @@ import pytest
 import time_machine
 from sqlalchemy import delete, func, select
 
-from dev.job_stand_ins import CANNED_RESULTS
 from ironline.auth.models import User
 from ironline.clock import get_utc_now
 from ironline.jobs.models import Job, JobKind
 from ironline.jobs.runner import JobFailedError, run_job
+from ironline.schemas import ApiModel
 from tests.nutrition.builders import request_adjustment
 
-RESULT = CANNED_RESULTS[JobKind.FOOD_ADJUSTMENT]
+RESULT = ApiModel()
 
 
 @pytest.fixture
