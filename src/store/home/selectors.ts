@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { smoothBodyPoints } from '../../domain/stats/body';
+import { calculateEwma } from '../../domain/stats/series';
 import { selectFoodToday } from '../food/selectors';
 import { selectTodayCheckin } from '../recovery/selectors';
 import { selectSuggestedRoutine } from '../routines/selectors';
@@ -12,6 +12,13 @@ import {
 } from '../stats/bodySelectors';
 import { selectCurrentDots, selectRecentDots } from '../stats/dotsSelectors';
 import { selectStreakWeekCount, selectWeekProgress } from '../stats/trainingSelectors';
+import { selectHasCompletedPull } from '../sync/selectors';
+import type { RootState } from '../types';
+
+/** During the first pull, an empty list does not yet mean that the account has no workout. */
+function selectIsFirstUse(state: RootState): boolean {
+  return selectWorkouts(state).length === 0 && selectHasCompletedPull(state);
+}
 
 const selectDotsSummary = createSelector(
   [selectCurrentDots, selectRecentDots],
@@ -26,14 +33,14 @@ const selectWeightSummary = createSelector(
   (latestEntry, trend, points) => ({
     latestEntry,
     weeklyRateKg: trend?.weeklyRate ?? null,
-    recentWeightsKg: smoothBodyPoints(points),
+    recentWeightsKg: calculateEwma(points.map((point) => point.value)),
   }),
 );
 
 /** Everything that Home derives from the history. The startup benchmark times this selector. */
 export const selectHomeData = createSelector(
   [
-    selectWorkouts,
+    selectIsFirstUse,
     selectStreakWeekCount,
     selectWeekProgress,
     selectSuggestedRoutine,
@@ -42,8 +49,8 @@ export const selectHomeData = createSelector(
     selectWeightSummary,
     selectFoodToday,
   ],
-  (workouts, streakWeekCount, week, suggestedRoutine, checkin, dots, weight, food) => ({
-    hasWorkouts: workouts.length > 0,
+  (isFirstUse, streakWeekCount, week, suggestedRoutine, checkin, dots, weight, food) => ({
+    isFirstUse,
     streakWeekCount,
     week,
     suggestedRoutine,

@@ -42,11 +42,11 @@ export function ModeCard({ mode, data }: { mode: Mode; data: HomeData }): ReactE
         <Icon name="chevron-down" size={18} color={modeColors.label} />
       </Touchable>
       {mode === 'train_together' && <TrainTogetherSummary />}
-      {mode === 'sharp' && <SharpSummary checkin={data.checkin} isPrimary={data.hasWorkouts} />}
+      {mode === 'sharp' && <SharpSummary checkin={data.checkin} isPrimary={!data.isFirstUse} />}
       {mode === 'consistency' && (
         <ConsistencySummary week={data.week} hasStreak={data.streakWeekCount > 0} />
       )}
-      {data.hasWorkouts && (
+      {!data.isFirstUse && (
         <StartWorkoutButton
           routine={data.suggestedRoutine}
           variant={isCheckinNext ? 'secondary' : 'primary'}

@@ -41,7 +41,7 @@ export function HomeScreen(): ReactElement | null {
         />
       }
     >
-      {!data.hasWorkouts && <FirstWorkoutCard routine={data.suggestedRoutine} />}
+      {data.isFirstUse && <FirstWorkoutCard routine={data.suggestedRoutine} />}
       <ModeCard mode={profile.mode} data={data} />
       <WeekCard week={data.week} today={today} />
       <StatTiles dots={data.dots} weight={data.weight} />
