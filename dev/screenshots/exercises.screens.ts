@@ -27,7 +27,7 @@ test('library', async ({ openApp }) => {
 test('picker', async ({ openApp }) => {
   const { page } = await openApp(await createAccount(buildTrainingHistory(7)));
   await page.getByTestId('start-workout').click();
-  await page.getByRole('button', { name: t('workout.addExercises') }).click();
+  await page.getByRole('button', { name: t('workout.addExercise') }).click();
   await page.getByRole('checkbox').first().click();
   await page.getByRole('checkbox').nth(2).click();
   await capture(page, 'exercises-picker');
