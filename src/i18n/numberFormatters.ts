@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 
+import { getEnteredWeightKg } from '../domain/sets';
 import type { SetEntry, WeightUnit } from '../domain/types';
 import { convertFromKg, roundToDecimals, toDisplayWeight } from '../domain/units';
-import { getEnteredWeightKg } from '../domain/sets';
+import { matchLanguage } from './languages';
 
 type SetWeight = Pick<SetEntry, 'weightKg' | 'assistanceKg' | 'enteredUnit'>;
 
@@ -31,6 +32,9 @@ export function createNumberFormatters(locale: string, t: TFunction): NumberForm
   // Constructing an Intl.NumberFormat crosses into native code on Hermes, so each is reused.
   const formatsByOptions = new Map<string, Intl.NumberFormat>();
 
+  // A left-to-right mark keeps the sign in front of its digits inside right-to-left text.
+  const signPrefix = matchLanguage([locale]).isRightToLeft ? '\u200e' : '';
+
   function formatValue(value: number, options: Intl.NumberFormatOptions): string {
     const key = JSON.stringify(options);
     const format = formatsByOptions.get(key) ?? new Intl.NumberFormat(locale, options);
@@ -52,7 +56,7 @@ export function createNumberFormatters(locale: string, t: TFunction): NumberForm
   // Hermes on iOS lacks the signDisplay option.
   function formatSigned(value: number, decimalCount = 1): string {
     const magnitude = roundToDecimals(Math.abs(value), decimalCount);
-    const sign = value < 0 ? '−' : '+';
+    const sign = signPrefix + (value < 0 ? '−' : '+');
     return (magnitude === 0 ? '' : sign) + formatFixed(magnitude, decimalCount);
   }
 

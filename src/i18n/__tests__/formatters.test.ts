@@ -27,6 +27,10 @@ describe('numbers', () => {
     expect(numbers.formatSigned(value)).toBe(expected);
   });
 
+  test('keep the sign in front of the digits in Arabic', () => {
+    expect(createNumberFormatters('ar-u-nu-latn', t).formatSigned(-0.5)).toBe('\u200e−0.5');
+  });
+
   test('keep two decimals of a set in the unit it was typed in', () => {
     expect(numbers.formatSetWeight(buildSet(101.25, 5), 'kg')).toBe('101.25 kg');
   });

@@ -53,7 +53,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           onPress={form.handleSubmit}
           style={styles.submit}
         />
-        <SocialSignIn />
         <View style={styles.links}>
           <TextLink label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
           <TextLink
@@ -61,18 +60,20 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             onPress={() => navigation.navigate('PasswordReset', { email: form.values.email })}
           />
         </View>
+        <SocialSignIn />
       </Screen>
     </FormikProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: 0 },
+  content: { paddingBottom: spacing.md },
   submit: { marginTop: spacing.xs },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-around',
+    marginVertical: -spacing.sm,
     columnGap: spacing.lg,
   },
 });
