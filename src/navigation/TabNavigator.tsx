@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { Screen } from '../components/common/Screen';
 import { AnalyticsScreen } from '../features/analytics';
 import { LogScreen } from '../features/history';
+import { HomeScreen } from '../features/home';
 import { ProfileScreen } from '../features/profile';
 import { SocialScreen, useSocialBadgeCount } from '../features/social';
 import { ActiveWorkoutBar } from '../features/workout';
@@ -11,10 +11,6 @@ import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
-
-function EmptyTab(): ReactElement {
-  return <Screen>{null}</Screen>;
-}
 
 export function TabNavigator(): ReactElement {
   const socialBadgeCount = useSocialBadgeCount();
@@ -28,7 +24,7 @@ export function TabNavigator(): ReactElement {
         </>
       )}
     >
-      <Tabs.Screen name="Home" component={EmptyTab} />
+      <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Log" component={LogScreen} />
       <Tabs.Screen name="Analytics" component={AnalyticsScreen} />
       <Tabs.Screen
