@@ -1,6 +1,6 @@
 import { groupBySuperset } from '../supersets';
 import { locateSet } from './lookup';
-import type { DraftExercise, SetField, WorkoutDraft } from './types';
+import type { DraftExercise, DraftSet, SetField, WorkoutDraft } from './types';
 
 export interface FieldAddress {
   setKey: number;
@@ -50,6 +50,20 @@ export function findNextExercise(
 
 function countCompletedWorkingSets({ sets }: DraftExercise): number {
   return sets.filter((set) => set.isCompleted && !set.isWarmup).length;
+}
+
+/** Returns the first unticked set, passing over warm-ups once a working set is ticked. */
+export function findOpenSet(exercise: DraftExercise): DraftSet | undefined {
+  const isWarmedUp = countCompletedWorkingSets(exercise) > 0;
+  return exercise.sets.find((set) => !set.isCompleted && !(set.isWarmup && isWarmedUp));
+}
+
+/** Returns the set to do next on the screen of `exerciseKey`. A superset's members alternate. */
+export function findDueSet(draft: WorkoutDraft, exerciseKey: number): DraftSet | undefined {
+  const [member] = findExerciseGroup(draft, exerciseKey)
+    .filter((exercise) => !isExerciseFinished(exercise))
+    .sort((first, second) => countCompletedWorkingSets(first) - countCompletedWorkingSets(second));
+  return member && findOpenSet(member);
 }
 
 /** Returns whether a rest follows the completed `setKey`. A superset rests once per round. */

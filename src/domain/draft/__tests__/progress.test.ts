@@ -6,6 +6,7 @@ import {
 } from '../../../../test/builders/drafts';
 import {
   findCurrentExercise,
+  findDueSet,
   findNextExercise,
   findNextField,
   isExerciseFinished,
@@ -44,6 +45,22 @@ describe('moving through a workout', () => {
     const draft = buildDraft([squat, buildProgress('pull_up', 0, 0), buildProgress('deadlift', 0)]);
 
     expect(findNextExercise(draft, squat.key)?.exerciseId).toBe('deadlift');
+  });
+});
+
+describe('findDueSet', () => {
+  it('alternates between the members of a superset', () => {
+    const pullUp = buildProgress('pull_up', 0, 0);
+    const draft = buildDraft([buildProgress('squat', 1, 0), pullUp]);
+
+    expect(findDueSet(draft, pullUp.key)).toBe(pullUp.sets[0]);
+  });
+
+  it('passes over a skipped warm-up', () => {
+    const sets = [buildDraftSet({ isWarmup: true }), buildCompletedSet(100, 5), buildDraftSet()];
+    const squat = buildDraftExercise('squat', sets);
+
+    expect(findDueSet(buildDraft([squat]), squat.key)).toBe(sets[2]);
   });
 });
 

@@ -1,12 +1,16 @@
 import { useEffect, useState } from 'react';
 
+import { useIsAppActive } from './useIsAppActive';
+
 const MS_PER_SECOND = 1000;
 
 /** Returns the current time, and renders again on each whole second counted from `referenceMs`. */
 export function useNowMs(referenceMs: number): number {
+  const isAppActive = useIsAppActive();
   const [nowMs, setNowMs] = useState(Date.now);
 
   useEffect(() => {
+    if (!isAppActive) return;
     let timeout: ReturnType<typeof setTimeout>;
     function updateTime(): void {
       const currentMs = Date.now();
@@ -16,7 +20,7 @@ export function useNowMs(referenceMs: number): number {
     }
     updateTime();
     return () => clearTimeout(timeout);
-  }, [referenceMs]);
+  }, [isAppActive, referenceMs]);
 
   return nowMs;
 }

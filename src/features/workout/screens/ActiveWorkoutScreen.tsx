@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,6 @@ import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { StackHeader } from '../../../components/common/StackHeader';
-import type { ScreenProps } from '../../../navigation/routes';
 import { ActiveFinishSheet } from '../components/finish/ActiveFinishSheet';
 import { ContinueButton } from '../components/overview/ContinueButton';
 import { ExerciseList } from '../components/overview/ExerciseList';
@@ -14,8 +14,9 @@ import { PlanCard } from '../components/overview/PlanCard';
 import { WorkoutNameInput } from '../components/overview/WorkoutNameInput';
 import { RestTimerPill } from '../components/rest/RestTimerPill';
 
-export function ActiveWorkoutScreen({ navigation }: ScreenProps<'ActiveWorkout'>): ReactElement {
+export function ActiveWorkoutScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [isFinishing, setIsFinishing] = useState(false);
   const startFinishing = (): void => setIsFinishing(true);
 

@@ -58,7 +58,7 @@ export function ExerciseLogger({ exerciseKey }: { exerciseKey: number }): ReactE
   return (
     <FocusControlsContext value={controls}>
       <Screen isScrollable={false} header={<StackHeader actions={liveActions} />} footer={footer}>
-        <SetScrollView focusedAddress={focusedAddress}>
+        <SetScrollView exerciseKey={exerciseKey} focusedAddress={focusedAddress}>
           {groupKeys?.map((key) => (
             <ExerciseSection key={key} exerciseKey={key} />
           ))}

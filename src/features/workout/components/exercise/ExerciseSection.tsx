@@ -74,6 +74,7 @@ export const ExerciseSection = memo(function ExerciseSection({
         </View>
         <IconButton
           icon="dots-horizontal"
+          testID="exercise-options"
           label={t('workout.exercise.options', { name })}
           onPress={() => setIsMenuVisible(true)}
         />

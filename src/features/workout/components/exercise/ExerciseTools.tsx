@@ -5,16 +5,15 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../../../components/common/Chip';
 import { spacing } from '../../../../constants/theme';
-import { changeExercise, findExercise } from '../../../../domain/draft/lookup';
+import { findExercise } from '../../../../domain/draft/lookup';
 import { getRestSeconds } from '../../../../domain/trainingSettings';
 import { selectExercisesById } from '../../../../store/exercises/selectors';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectTrainingSettings } from '../../../../store/trainingSettings/selectors';
-import { useExerciseName } from '../../../exercises';
-import { useDraftKind, useDraftSelector, useEditDraft } from '../../hooks/useDraft';
+import { useDraftKind, useDraftSelector } from '../../hooks/useDraft';
 import { useRestLabel } from '../../hooks/useRestLabel';
+import { ExerciseNoteSheet } from '../ExerciseNoteSheet';
 import { NoteCard } from '../NoteCard';
-import { NoteSheet } from '../NoteSheet';
 import { PlateSheet } from '../plates/PlateSheet';
 import { RestDurationSheet } from '../rest/RestDurationSheet';
 
@@ -27,9 +26,7 @@ interface ExerciseToolsProps {
 export function ExerciseTools({ exerciseKey, exerciseId }: ExerciseToolsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getExerciseName = useExerciseName();
   const getRestLabel = useRestLabel();
-  const editDraft = useEditDraft();
   const isLive = useDraftKind() === 'activeWorkout';
   const restSeconds = getRestSeconds(useAppSelector(selectTrainingSettings), exerciseId);
   const isBarbell = useAppSelector(selectExercisesById).get(exerciseId)?.equipment === 'barbell';
@@ -66,26 +63,12 @@ export function ExerciseTools({ exerciseKey, exerciseId }: ExerciseToolsProps): 
           label={t('workout.exercise.history')}
           onPress={() => navigation.navigate('ExerciseDetail', { exerciseId })}
         />
-        {!notes.trim() && (
-          <Chip
-            icon="note-text-outline"
-            label={t('common.notes')}
-            onPress={() => setOpenSheet('notes')}
-          />
-        )}
       </ScrollView>
       {notes.trim() ? <NoteCard notes={notes} onPress={() => setOpenSheet('notes')} /> : null}
       {openSheet === 'rest' && <RestDurationSheet exerciseId={exerciseId} onClose={closeSheet} />}
       {openSheet === 'plates' && <PlateSheet exerciseKey={exerciseKey} onClose={closeSheet} />}
       {openSheet === 'notes' && (
-        <NoteSheet
-          title={getExerciseName(exerciseId)}
-          notes={notes}
-          onChange={(text) =>
-            editDraft((draft) => changeExercise(draft, exerciseKey, { notes: text }))
-          }
-          onClose={closeSheet}
-        />
+        <ExerciseNoteSheet exerciseKey={exerciseKey} onClose={closeSheet} />
       )}
     </>
   );

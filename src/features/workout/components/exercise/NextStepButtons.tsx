@@ -12,6 +12,7 @@ import {
 } from '../../../../domain/draft/progress';
 import { useExerciseName } from '../../../exercises';
 import { useDraftKind, useDraftSelector } from '../../hooks/useDraft';
+import { useMainButtonVariant } from '../../hooks/useMainButtonVariant';
 import { useOpenExercise } from '../../hooks/useOpenExercise';
 import { AddExercisePicker } from '../AddExercisePicker';
 
@@ -20,13 +21,14 @@ interface NextStepButtonsProps {
   onFinish: () => void;
 }
 
-/** Leads to the next exercise or to the end. It turns primary when this exercise is finished. */
+/** Leads to the next exercise or to the end. It stands out when this exercise is finished. */
 export function NextStepButtons({ exerciseKey, onFinish }: NextStepButtonsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getExerciseName = useExerciseName();
   const openExercise = useOpenExercise();
   const isLive = useDraftKind() === 'activeWorkout';
+  const mainVariant = useMainButtonVariant();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const isFinished = useDraftSelector((draft) =>
     findExerciseGroup(draft, exerciseKey).every(isExerciseFinished),
@@ -35,7 +37,7 @@ export function NextStepButtons({ exerciseKey, onFinish }: NextStepButtonsProps)
     const exercise = findNextExercise(draft, exerciseKey);
     return exercise && { key: exercise.key, exerciseId: exercise.exerciseId };
   });
-  const variant = isFinished ? 'primary' : 'secondary';
+  const variant = isFinished ? mainVariant : 'secondary';
 
   if (next) {
     return (

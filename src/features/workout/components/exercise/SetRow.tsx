@@ -10,6 +10,7 @@ import { getSetNumber } from '../../../../domain/draft/setValues';
 import { selectRecordSetKeys } from '../../../../store/activeWorkout/selectors';
 import { useAppSelector } from '../../../../store/hooks';
 import { useDraftKind, useDraftSelector, useEditDraft } from '../../hooks/useDraft';
+import { useFocusControls } from '../../hooks/useFieldFocus';
 import { useLogSet } from '../../hooks/useLogSet';
 import { useSetTitle } from '../../hooks/useSetTitle';
 import { SetCaption } from './SetCaption';
@@ -33,6 +34,7 @@ export const SetRow = memo(function SetRow({
   const kind = useDraftKind();
   const editDraft = useEditDraft();
   const logSet = useLogSet();
+  const { dismissKeyboard } = useFocusControls();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const row = useDraftSelector((draft) => {
     const location = locateSet(draft, setKey);
@@ -77,7 +79,10 @@ export const SetRow = memo(function SetRow({
         <SetOptionsButton
           label={t('workout.set.optionsLabel', { set: title })}
           rpe={set.rpe}
-          onPress={() => setIsSheetVisible(true)}
+          onPress={() => {
+            dismissKeyboard();
+            setIsSheetVisible(true);
+          }}
         />
       </View>
       <SetCaption set={set} />

@@ -50,7 +50,7 @@ export function FinishSheet(props: Omit<SaveSheetProps, 'draft'>): ReactElement 
       <Sheet
         isVisible
         onClose={onClose}
-        icon="checkbox-blank-outline"
+        icon="checkbox-marked-outline"
         title={t('workout.finish.emptyTitle')}
         message={t('workout.finish.emptyMessage')}
         footer={

@@ -36,6 +36,7 @@ export function ExerciseList({ children }: { children: ReactNode }): ReactElemen
         onReorder={({ from, to }) => editDraft((draft) => moveExercise(draft, from, to))}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
         contentContainerStyle={styles.content}
         ListHeaderComponent={<View style={styles.header}>{children}</View>}
         ListEmptyComponent={

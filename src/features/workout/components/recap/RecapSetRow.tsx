@@ -67,7 +67,8 @@ const styles = StyleSheet.create({
   number: { minWidth: 20 },
   pill: {
     flex: 3,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 10,
     borderWidth: 1,
     borderColor: colors.control,
     borderRadius: radii.pill,

@@ -75,7 +75,7 @@ export function RestTimerPill(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center' },
+  container: { alignItems: 'center', marginBottom: spacing.xs },
   pill: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, type SheetAction } from '../../../components/common/overlays/ActionSheet';
+import { useToast } from '../../../components/common/overlays/ToastProvider';
+import {
+  linkExerciseWithNext,
+  moveExercise,
+  removeExercise,
+  restoreExercise,
+  unlinkExercise,
+} from '../../../domain/draft/exerciseEdits';
+import { findExerciseIndex } from '../../../domain/draft/lookup';
+import { findExerciseGroup } from '../../../domain/draft/progress';
+import { useExerciseName } from '../../exercises';
+import { useDraftSelector, useEditDraft } from '../hooks/useDraft';
+
+interface ExerciseActionsProps {
+  exerciseKey: number;
+  onEditNote: () => void;
+  onReplace: () => void;
+  onClose: () => void;
+}
+
+export function ExerciseActions({
+  exerciseKey,
+  onEditNote,
+  onReplace,
+  onClose,
+}: ExerciseActionsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const getExerciseName = useExerciseName();
+  const editDraft = useEditDraft();
+  const showToast = useToast();
+  const shownDraft = useDraftSelector((draft) => draft);
+  if (!shownDraft) return null;
+
+  const index = findExerciseIndex(shownDraft, exerciseKey);
+  const exercise = shownDraft.exercises[index];
+  if (!exercise) return null;
+  const name = getExerciseName(exercise.exerciseId);
+  const isLast = index === shownDraft.exercises.length - 1;
+  const endsGroup = findExerciseGroup(shownDraft, exerciseKey).at(-1) === exercise;
+
+  const actions: (SheetAction | false)[] = [
+    {
+      label: t(exercise.notes.trim() ? 'common.notes' : 'workout.addNote'),
+      icon: 'note-text-outline',
+      onPress: onEditNote,
+    },
+    { label: t('workout.exercise.replace'), icon: 'swap-horizontal', onPress: onReplace },
+    endsGroup &&
+      !isLast && {
+        label: t('workout.exercise.link'),
+        icon: 'link-variant',
+        onPress: () => editDraft((draft) => linkExerciseWithNext(draft, exerciseKey)),
+      },
+    exercise.supersetGroup !== null && {
+      label: t('workout.exercise.unlink'),
+      icon: 'link-variant-off',
+      onPress: () => editDraft((draft) => unlinkExercise(draft, exerciseKey)),
+    },
+    index > 0 && {
+      label: t('workout.moveUp'),
+      icon: 'arrow-up',
+      onPress: () => editDraft((draft) => moveExercise(draft, index, index - 1)),
+    },
+    !isLast && {
+      label: t('workout.moveDown'),
+      icon: 'arrow-down',
+      onPress: () => editDraft((draft) => moveExercise(draft, index, index + 1)),
+    },
+    {
+      label: t('workout.exercise.remove'),
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => {
+        editDraft((draft) => removeExercise(draft, exerciseKey));
+        showToast({
+          message: t('workout.exercise.removed', { name }),
+          onUndo: () => editDraft((draft) => restoreExercise(draft, shownDraft, exerciseKey)),
+        });
+      },
+    },
+  ];
+
+  return (
+    <ActionSheet
+      isVisible
+      onClose={onClose}
+      title={name}
+      actions={actions.filter((action) => action !== false)}
+    />
+  );
+}
