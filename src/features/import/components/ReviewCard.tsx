@@ -21,6 +21,11 @@ export function ReviewCard({ item, onPress, onChoose }: ReviewCardProps): ReactE
   const getExerciseName = useExerciseName();
   const { source, setCount, suggestedExerciseId, choice } = item;
   const isCustom = choice.exerciseId === null;
+  const setCountText = t('common.setCount', { count: setCount });
+  const target =
+    choice.exerciseId === null
+      ? t('import.review.custom', { muscleGroup: t(`terms.muscleGroup.${choice.muscleGroup}`) })
+      : getExerciseName(choice.exerciseId);
 
   return (
     <Card style={styles.card}>
@@ -28,14 +33,7 @@ export function ReviewCard({ item, onPress, onChoose }: ReviewCardProps): ReactE
         icon={isCustom ? 'plus' : 'check'}
         iconColor={isCustom ? colors.violet : colors.green}
         title={source.name}
-        subtitle={[
-          choice.exerciseId === null
-            ? t('import.review.custom', {
-                muscleGroup: t(`terms.muscleGroup.${choice.muscleGroup}`),
-              })
-            : getExerciseName(choice.exerciseId),
-          t('common.setCount', { count: setCount }),
-        ].join(' · ')}
+        subtitle={target === source.name ? setCountText : `${target} · ${setCountText}`}
         onPress={onPress}
       />
       {isCustom && suggestedExerciseId !== null && (

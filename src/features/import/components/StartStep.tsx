@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/common/AppText';
+import { Avatar } from '../../../components/common/Avatar';
 import { Button } from '../../../components/common/Button';
 import { HeroCard } from '../../../components/common/HeroCard';
 import { IconCircle } from '../../../components/common/IconCircle';
@@ -19,12 +20,7 @@ import { FORMAT_NAMES } from '../formatNames';
 import type { ImportFailure } from '../hooks/useImportFlow';
 import { PastImports } from './PastImports';
 
-const SOURCE_APPS = [
-  { format: 'strong', icon: 'alpha-s', color: colors.blue },
-  { format: 'hevy', icon: 'alpha-h', color: colors.orange },
-  { format: 'fitnotes', icon: 'alpha-f', color: colors.green },
-  { format: 'ironline', icon: 'alpha-i', color: colors.violet },
-] as const;
+const SOURCE_APPS = ['strong', 'hevy', 'fitnotes', 'ironline'] as const;
 
 interface StartStepProps {
   failure?: ImportFailure;
@@ -68,11 +64,10 @@ export function StartStep({ failure, onPickFile }: StartStepProps): ReactElement
       <PastImports />
       <SectionHeader title={t('import.start.whereToFind')} />
       <ListCard>
-        {SOURCE_APPS.map(({ format, icon, color }) => (
+        {SOURCE_APPS.map((format) => (
           <ListRow
             key={format}
-            icon={icon}
-            iconColor={color}
+            leading={<Avatar name={FORMAT_NAMES[format]} />}
             title={FORMAT_NAMES[format]}
             subtitle={t(`import.start.${format}Steps`)}
           />
