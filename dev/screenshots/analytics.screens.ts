@@ -83,6 +83,15 @@ test('selections and details', async ({ openApp }) => {
   await pressButton(page, t('common.seeAll'));
   await capture(page, 'profile-records');
   await pressButton(page, t('common.back'));
+  await page.getByTestId('open-ExerciseLibrary').click();
+  for (const exerciseId of ['pull_up', 'dip'] as const) {
+    const name = t(`exercises.names.${exerciseId}`);
+    await page.getByRole('searchbox').fill(name);
+    await page.getByText(name, { exact: true }).first().click();
+    await capture(page, `exercise-detail-${exerciseId}`);
+    await pressButton(page, t('common.back'));
+  }
+  await pressButton(page, t('common.back'));
 
   await openBodyLog(page);
   await capture(page, 'body-log');

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { BodyEntry, WorkoutSession } from '../../src/domain/types';
 import { roundToDecimals } from '../../src/domain/units';
 import { buildBodyEntry, buildSet, buildWorkout } from '../../test/builders/rows';
@@ -41,7 +39,6 @@ function buildSplitWorkout(index: number, ageDays: number, progress: number): Wo
     return [exerciseId, [buildSet(weightKg > 0 ? 20 : 0, 5, { isWarmup: true }), ...workingSets]];
   });
   return buildWorkout(getDateDaysAgo(ageDays), Object.fromEntries(entries), {
-    id: randomUUID(),
     name,
     plan: isDeload ? 'deload' : null,
   });
@@ -65,7 +62,7 @@ export function buildTrainingHistory(
         const changeKg = 4 * Math.sin(age / 90);
         const weightKg = roundToDecimals(82 + changeKg + 0.7 * getNoise(age), 1);
         const bodyFatPct = age % 6 === 0 ? roundToDecimals(16.4 + changeKg * 0.7, 1) : null;
-        return { ...buildBodyEntry(getDateDaysAgo(age), weightKg, bodyFatPct), id: randomUUID() };
+        return buildBodyEntry(getDateDaysAgo(age), weightKg, bodyFatPct);
       }),
   };
 }

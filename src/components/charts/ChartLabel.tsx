@@ -14,7 +14,6 @@ interface ChartLabelProps extends Position {
   /** The width of the parent, which must center its children horizontally. */
   chartWidth: number;
   maxWidth?: number;
-  color?: string;
 }
 
 /**
@@ -27,14 +26,13 @@ export function ChartLabel({
   y,
   chartWidth,
   maxWidth = 80,
-  color = colors.textSecondary,
 }: ChartLabelProps): ReactElement {
   const transform = [{ translateX: x - chartWidth / 2 }, { translateY: y - BOX_HEIGHT / 2 }];
   return (
     <View style={[styles.box, { width: maxWidth, transform }]}>
       <AppText
         variant="micro"
-        color={color}
+        color={colors.textSecondary}
         isCentered
         isTabular
         numberOfLines={2}

@@ -5,19 +5,18 @@ import Svg, { Circle, G, Line } from 'react-native-svg';
 import { colors } from '../../constants/theme';
 import { useFormatters } from '../../i18n/useFormatters';
 import { ChartAxes } from './ChartAxes';
-import { ChartLabel } from './ChartLabel';
 import { ChartSurface } from './ChartSurface';
 import { ChartTooltip } from './ChartTooltip';
 import { createLineLayout, findNearestPoint, type LineSelection } from './geometry/lineLayout';
+import { ReferenceLines } from './ReferenceLines';
 import { SeriesLine } from './SeriesLine';
 import { listTimeLabels } from './timeLabels';
 import type { ChartPoint, ChartReadout, ChartSeries, Position, ReferenceLine } from './types';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
 const NO_REFERENCE_LINES: ReferenceLine[] = [];
-const REFERENCE_LABEL = { x: 42, offsetY: 9, maxWidth: 110 };
 
-export interface LineChartProps<Point extends ChartPoint> {
+interface LineChartProps<Point extends ChartPoint> {
   /** At least one series must have a point. Keep the array's identity while its data is unchanged. */
   series: readonly ChartSeries<Point>[];
   unitLabel: string;
@@ -78,12 +77,8 @@ export function LineChart<Point extends ChartPoint>({
       {width > 0 && (
         <>
           <ChartAxes frame={layout} unitLabel={unitLabel} timeLabels={timeLabels} />
+          <ReferenceLines lines={referenceLines} series={series} layout={layout} />
           <Svg width={width} height={height} style={styles.drawing}>
-            <G stroke={colors.borderStrong} strokeDasharray={[2, 4]}>
-              {referenceLines.map(({ value }) => (
-                <Line key={value} x2={layout.plotWidth} y1={getY(value)} y2={getY(value)} />
-              ))}
-            </G>
             {series.map((oneSeries) => (
               <SeriesLine key={oneSeries.key} series={oneSeries} layout={layout} />
             ))}
@@ -100,16 +95,6 @@ export function LineChart<Point extends ChartPoint>({
               </G>
             )}
           </Svg>
-          {referenceLines.map(({ value, label }) => (
-            <ChartLabel
-              key={value}
-              text={label}
-              x={REFERENCE_LABEL.x}
-              y={getY(value) - REFERENCE_LABEL.offsetY}
-              maxWidth={REFERENCE_LABEL.maxWidth}
-              chartWidth={width}
-            />
-          ))}
         </>
       )}
       {selection && (

@@ -3,21 +3,13 @@ import { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { colors } from '../../constants/theme';
 import { getLineValue, type LineLayout } from './geometry/lineLayout';
-import {
-  buildAreaPath,
-  buildDotsPath,
-  buildLinePath,
-  downsampleDots,
-  downsampleLine,
-  splitAtGaps,
-} from './geometry/paths';
+import { buildAreaPath, buildLinePath, downsampleLine, splitAtGaps } from './geometry/paths';
+import { SeriesPoints } from './SeriesPoints';
 import type { ChartPoint, ChartSeries, Position } from './types';
 
 const LINE_WIDTH = 2.5;
-const DOT_DIAMETER = 3.5;
-const MARK_DIAMETER = 8;
 const END_MARKER_RADIUS = 4.5;
-const FAINT_OPACITY = 0.35;
+const GAP_OPACITY = 0.35;
 const FORECAST_DASHES = [3, 6];
 
 interface SeriesLineProps {
@@ -27,16 +19,14 @@ interface SeriesLineProps {
 
 /** One series: its area, raw points, line, marks, forecast and end marker. */
 export const SeriesLine = memo(function SeriesLine({
-  series: { points, color, forecast, hasArea },
-  layout: { getX, getY, baselineY, topY },
+  series,
+  layout,
 }: SeriesLineProps): ReactElement | null {
+  const { points, color, forecast, hasArea } = series;
+  const { getX, getY, baselineY, topY } = layout;
   const gradientId = useId();
   const lastPoint = points[points.length - 1];
   if (lastPoint === undefined) return null;
-
-  function locateValue(point: ChartPoint): Position {
-    return { x: getX(point.dayNumber), y: getY(point.value) };
-  }
 
   function locateLine(point: ChartPoint): Position {
     return { x: getX(point.dayNumber), y: getY(getLineValue(point)) };
@@ -47,11 +37,8 @@ export const SeriesLine = memo(function SeriesLine({
     .slice(1)
     .map((segment, index) => buildLinePath([segments[index]!.at(-1)!, segment[0]!]))
     .join('');
-  const dotsPath = buildDotsPath(downsampleDots(points.map(locateValue)));
-  const markedPoints = points.filter((point) => point.isMarked);
-  const marksPath = buildDotsPath(downsampleDots(markedPoints.map(locateValue)));
   const end = locateLine(lastPoint);
-  const forecastEnd = forecast && locateValue(forecast);
+  const forecastEnd = forecast && locateLine(forecast);
 
   return (
     <G stroke={color} strokeLinecap="round" strokeLinejoin="round" fill="none">
@@ -77,13 +64,9 @@ export const SeriesLine = memo(function SeriesLine({
           />
         </>
       )}
-      {lastPoint.lineValue !== undefined && (
-        <Path d={dotsPath} strokeWidth={DOT_DIAMETER} strokeOpacity={FAINT_OPACITY} />
-      )}
-      <Path d={gapsPath} strokeWidth={1} strokeOpacity={FAINT_OPACITY} />
+      <SeriesPoints series={series} layout={layout} />
+      <Path d={gapsPath} strokeWidth={1} strokeOpacity={GAP_OPACITY} />
       <Path d={segments.map(buildLinePath).join('')} strokeWidth={LINE_WIDTH} />
-      <Path d={marksPath} strokeWidth={MARK_DIAMETER} />
-      <Path d={marksPath} strokeWidth={MARK_DIAMETER - 3} stroke={colors.card} />
       {forecastEnd && (
         <G testID="chart-forecast" strokeWidth={2}>
           <Path d={buildLinePath([end, forecastEnd])} strokeDasharray={FORECAST_DASHES} />

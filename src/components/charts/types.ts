@@ -16,6 +16,8 @@ export interface ChartSeries<Point extends ChartPoint = ChartPoint> {
   /** The end of a dashed line from the last point. */
   forecast?: ChartPoint;
   hasArea?: boolean;
+  /** Draws each `value` as a column from 0 instead of a dot. */
+  hasStems?: boolean;
 }
 
 export interface ReferenceLine {

@@ -1,8 +1,7 @@
-import { scaleLinear } from 'd3-scale';
-
 import { fromDayNumber, toDayNumber } from '../../../domain/dates';
 
-const VALUE_TICK_COUNT = 4;
+const MAX_VALUE_INTERVAL_COUNT = 5;
+const VALUE_STEP_FACTORS = [1, 2, 5, 10, 20];
 /** The smallest span of the value axis, so that identical values and noise draw as a flat line. */
 const MIN_SPAN_FRACTION = 0.03;
 const MIN_SPAN = 2;
@@ -30,13 +29,14 @@ export function calculateValueDomain(values: readonly number[]): [number, number
 /** Returns round, ascending ticks whose first and last enclose `values`. */
 export function calculateValueTicks(values: readonly number[]): number[] {
   const [low, high] = calculateValueDomain(values);
-  const [firstTick = low, secondTick = high] = scaleLinear()
-    .domain([low, high])
-    .ticks(VALUE_TICK_COUNT);
-  const step = secondTick - firstTick;
-  const firstStep = Math.floor(low / step);
-  const tickCount = Math.ceil(high / step) - firstStep + 1;
-  return Array.from({ length: tickCount }, (_, index) => (firstStep + index) * step);
+  const magnitude = 10 ** Math.floor(Math.log10((high - low) / MAX_VALUE_INTERVAL_COUNT));
+  const candidates = VALUE_STEP_FACTORS.map((factor) => {
+    const step = factor * magnitude;
+    return listIntegers(Math.floor(low / step), Math.ceil(high / step)).map(
+      (index) => index * step,
+    );
+  });
+  return candidates.find((ticks) => ticks.length <= MAX_VALUE_INTERVAL_COUNT + 1) ?? [low, high];
 }
 
 function toMonthIndex(dayNumber: number): number {

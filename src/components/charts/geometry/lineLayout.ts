@@ -34,6 +34,7 @@ export function createLineLayout(
   const valueTicks = calculateValueTicks([
     ...points.flatMap((point) => [point.value, getLineValue(point)]),
     ...referenceLines.map(({ value }) => value),
+    ...(seriesList.some((series) => series.hasStems) ? [0] : []),
   ]);
   const firstDayNumber = points.reduce((min, point) => Math.min(min, point.dayNumber), Infinity);
   const lastDayNumber = points.reduce((max, point) => Math.max(max, point.dayNumber), -Infinity);

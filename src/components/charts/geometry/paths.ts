@@ -28,11 +28,9 @@ export function downsampleLine(positions: readonly Position[]): Position[] {
   return [...means.slice(0, -1), ...positions.slice(-1)];
 }
 
-/** Returns the highest of the positions in each column. */
+/** Returns the first of the positions in each column, a sample without bias. */
 export function downsampleDots(positions: readonly Position[]): Position[] {
-  return groupByColumn(positions).map((column) =>
-    column.reduce((highest, position) => (position.y < highest.y ? position : highest)),
-  );
+  return groupByColumn(positions).map((column) => column[0]!);
 }
 
 /** Splits `points` at each long pause, so that the line claims no values for it. */
@@ -70,4 +68,14 @@ export function buildAreaPath(positions: readonly Position[], baselineY: number)
 /** Returns one path for all dots: with round caps, each tiny segment draws as a circle. */
 export function buildDotsPath(positions: readonly Position[]): string {
   return positions.map(({ x, y }) => `M${x.toFixed(1)},${y.toFixed(1)}h0.01`).join('');
+}
+
+/** Returns a vertical segment from `baselineY` to the highest of the positions in each column. */
+export function buildStemsPath(positions: readonly Position[], baselineY: number): string {
+  return groupByColumn(positions)
+    .map((column) => {
+      const topY = Math.min(...column.map(({ y }) => y));
+      return `M${column[0]!.x.toFixed(1)},${baselineY}V${topY.toFixed(1)}`;
+    })
+    .join('');
 }

@@ -67,7 +67,7 @@ describe('Power', () => {
 test('DOTS lists only the missing lifts as missing', () => {
   renderSegment(<DotsSegment />, BENCH_WORKOUTS);
 
-  expect(screen.getAllByText('Missing: a set of 1–12 reps in the last 90 days')).toHaveLength(2);
+  expect(screen.getAllByText('Missing: 1–12 reps in the last 90 days')).toHaveLength(2);
 });
 
 test('a muscle score says what would raise its confidence', () => {

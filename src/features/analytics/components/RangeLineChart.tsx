@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getLineValue } from '../../../components/charts/geometry/lineLayout';
@@ -9,6 +9,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { useServices } from '../../../services/ServicesContext';
 import type { NamedSeries } from '../chartSeries';
 import type { RangedSeries } from '../hooks/useRangedSeries';
+import { Caption } from './Caption';
 import { RangeFrame } from './RangeFrame';
 
 interface RangeLineChartProps<Point extends ChartPoint> {
@@ -21,7 +22,7 @@ interface RangeLineChartProps<Point extends ChartPoint> {
   height?: number;
   placeholder: ReactElement;
   /** Shown between the chart and its range chips. */
-  caption?: ReactNode;
+  notes?: readonly string[];
   testID: string;
 }
 
@@ -31,12 +32,15 @@ export function RangeLineChart<Point extends ChartPoint>({
   describePoint,
   height = 190,
   placeholder,
-  caption,
+  notes = [],
   ...chartProps
 }: RangeLineChartProps<Point>): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { haptics } = useServices();
+
+  const hasDeload = ranged.series.some(({ points }) => points.some((point) => point.isMarked));
+  const captions = hasDeload ? [...notes, t('analytics.power.deloadLegend')] : notes;
 
   function summarizeSeries({ name, points }: NamedSeries<Point>): string[] {
     const [first, last] = [points[0], points.at(-1)];
@@ -66,7 +70,7 @@ export function RangeLineChart<Point extends ChartPoint>({
         })}
         onSelectionChange={haptics.playSelection}
       />
-      {caption}
+      {captions.length > 0 && <Caption text={captions.join(' · ')} />}
     </RangeFrame>
   );
 }

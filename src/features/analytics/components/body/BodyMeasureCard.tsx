@@ -8,7 +8,7 @@ import { calculateCenteredMeans, type SeriesPoint } from '../../../../domain/sta
 import { useFormatters } from '../../../../i18n/useFormatters';
 import type { NamedSeries } from '../../chartSeries';
 import { useRangedSeries } from '../../hooks/useRangedSeries';
-import { Caption } from '../Caption';
+import { useStatFormatters } from '../../hooks/useStatFormatters';
 import { Headline } from '../Headline';
 import { RangeLineChart } from '../RangeLineChart';
 
@@ -39,6 +39,7 @@ export function BodyMeasureCard({
 }: BodyMeasureCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatFixed } = useFormatters();
+  const { formatDay } = useStatFormatters();
 
   const allSeries = useMemo((): NamedSeries[] => {
     const means = calculateCenteredMeans(points, SMOOTHING_RADIUS_DAY_COUNT);
@@ -64,13 +65,13 @@ export function BodyMeasureCard({
   return (
     <Card>
       <Headline
-        label={name}
+        label={lastPoint ? `${name} · ${formatDay(lastPoint.date)}` : name}
         value={lastPoint ? formatFixed(lastPoint.value * displayFactor) : null}
         unit={chartProps.unitLabel}
       >
         {trend && <Badge label={formatRate(trend.weeklyRate * displayFactor)} color={color} />}
       </Headline>
-      <RangeLineChart {...chartProps} ranged={ranged} caption={<Caption text={forecastText} />} />
+      <RangeLineChart {...chartProps} ranged={ranged} notes={[forecastText]} />
     </Card>
   );
 }

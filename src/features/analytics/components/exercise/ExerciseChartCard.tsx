@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartPlaceholder } from '../../../../components/charts/ChartPlaceholder';
+import { MIN_CHART_POINT_COUNT } from '../../../../components/charts/ranges';
 import type { ChartPoint } from '../../../../components/charts/types';
 import { Card } from '../../../../components/common/Card';
 import { colors } from '../../../../constants/theme';
@@ -12,21 +13,20 @@ import { toPowerChartPoints, type NamedSeries } from '../../chartSeries';
 import { useRangedSeries } from '../../hooks/useRangedSeries';
 import { useStatFormatters } from '../../hooks/useStatFormatters';
 import { useTrendNotes } from '../../hooks/useTrendNotes';
-import { Caption } from '../Caption';
 import { Headline } from '../Headline';
 import { RangeLineChart } from '../RangeLineChart';
 import { TrendBadge } from '../TrendBadge';
 
 type SetChartPoint = ChartPoint & { source: { set: SetEntry } };
 
-/** Charts the e1RM, or the most reps for an exercise without one. */
+/** Charts the e1RM, or the most reps when only those have enough points. */
 export function ExerciseChartCard({ stats }: { stats: ExerciseStats }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { unit, unitLabel, formatFigure, formatChartWeight, formatSet } = useStatFormatters();
   const { e1rmPoints, repsPoints, trend } = stats;
   const { notes, isStale } = useTrendNotes(e1rmPoints, trend);
-  const isE1rmChart = e1rmPoints.length > 0;
+  const isE1rmChart = e1rmPoints.length >= Math.min(MIN_CHART_POINT_COUNT, repsPoints.length);
   const name = t(isE1rmChart ? 'analytics.exercise.e1rm' : 'analytics.exercise.mostReps');
 
   const allSeries = useMemo((): NamedSeries<SetChartPoint>[] => {
@@ -61,7 +61,7 @@ export function ExerciseChartCard({ stats }: { stats: ExerciseStats }): ReactEle
         unitLabel={measure.unitLabel}
         formatValue={measure.formatValue}
         describePoint={({ source }) => formatSet(source.set)}
-        caption={notes.length > 0 && <Caption text={notes.join(' · ')} />}
+        notes={isE1rmChart ? notes : undefined}
         placeholder={<ChartPlaceholder message={t('analytics.exercise.missing')} />}
         testID="exercise-chart"
       />

@@ -8,12 +8,13 @@ import { EmptyState } from '../../../../components/common/EmptyState';
 import { ListCard } from '../../../../components/common/ListCard';
 import { SegmentChips } from '../../../../components/common/SegmentChips';
 import { spacing } from '../../../../constants/theme';
-import { listCurrentRecords, type WorkoutRecord } from '../../../../domain/records/workoutRecords';
+import type { WorkoutRecord } from '../../../../domain/records/workoutRecords';
 import type { ExerciseSession, RepBest } from '../../../../domain/stats/exerciseHistory';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectExerciseStats, type ExerciseStats } from '../../../../store/stats/exerciseSelectors';
 import { Caption } from '../Caption';
 import { RecordRow } from '../RecordRow';
+import { ExerciseBests } from './ExerciseBests';
 import { ExerciseChartCard } from './ExerciseChartCard';
 import { RepBestRow } from './RepBestRow';
 import { SessionCard } from './SessionCard';
@@ -26,33 +27,19 @@ function listItems(stats: ExerciseStats, listName: ListName): ListItem[] {
   return listName === 'repBests' ? stats.repBests : [...stats[listName]].reverse();
 }
 
-/** An exercise's chart and record, above its past sets, record history or best reps. */
+/** An exercise's chart and bests, above its past sets, record history or best reps. */
 export function ExerciseHistory({ exerciseId }: { exerciseId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stats = useAppSelector((state) => selectExerciseStats(state, exerciseId));
   const [listName, setListName] = useState<ListName>('sessions');
   const items = useMemo(() => listItems(stats, listName), [stats, listName]);
-  const [currentRecord] = listCurrentRecords(stats.records);
 
   function openWorkout(workoutId: string): void {
     navigation.navigate('WorkoutDetail', { workoutId });
   }
 
-  function renderRecord(record: WorkoutRecord): ReactElement {
-    return (
-      <ListCard>
-        <RecordRow
-          record={record}
-          title={t(`analytics.exercise.recordKind.${record.kind}`)}
-          onPress={() => openWorkout(record.workoutId)}
-        />
-      </ListCard>
-    );
-  }
-
   function renderItem(item: ListItem): ReactElement {
-    if ('kind' in item) return renderRecord(item);
     if ('workout' in item) {
       return (
         <SessionCard
@@ -64,7 +51,15 @@ export function ExerciseHistory({ exerciseId }: { exerciseId: string }): ReactEl
     }
     return (
       <ListCard>
-        <RepBestRow best={item} />
+        {'kind' in item ? (
+          <RecordRow
+            record={item}
+            title={t(`analytics.exercise.recordKind.${item.kind}`)}
+            onPress={() => openWorkout(item.workoutId)}
+          />
+        ) : (
+          <RepBestRow best={item} />
+        )}
       </ListCard>
     );
   }
@@ -89,7 +84,7 @@ export function ExerciseHistory({ exerciseId }: { exerciseId: string }): ReactEl
         <>
           <View style={styles.summary}>
             <ExerciseChartCard stats={stats} />
-            {currentRecord && renderRecord(currentRecord)}
+            <ExerciseBests stats={stats} />
           </View>
           <SegmentChips
             options={LIST_NAMES.map((value) => ({
@@ -119,6 +114,11 @@ export function ExerciseHistory({ exerciseId }: { exerciseId: string }): ReactEl
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.lg },
-  summary: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  summary: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
   item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

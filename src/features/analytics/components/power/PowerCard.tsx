@@ -14,7 +14,6 @@ import {
 } from '../../chartSeries';
 import { useRangedSeries } from '../../hooks/useRangedSeries';
 import { useStatFormatters } from '../../hooks/useStatFormatters';
-import { Caption } from '../Caption';
 import { RangeLineChart } from '../RangeLineChart';
 import { WorkoutsPlaceholder } from '../WorkoutsPlaceholder';
 import { LiftHeadline } from './LiftHeadline';
@@ -53,7 +52,6 @@ export function PowerCard({ selectedPower, onShowAll }: PowerCardProps): ReactEl
     ];
   }, [groupPowers, selectedPower, t, unit]);
   const ranged = useRangedSeries(allSeries, '6m');
-  const hasDeload = ranged.series.some(({ points }) => points.some((point) => point.isMarked));
 
   return (
     <Card>
@@ -70,7 +68,6 @@ export function PowerCard({ selectedPower, onShowAll }: PowerCardProps): ReactEl
         describePoint={({ source }) =>
           `${getExerciseName(source.exerciseId)} · ${formatSet(source.set)}`
         }
-        caption={hasDeload && <Caption text={t('analytics.power.deloadLegend')} />}
         placeholder={
           <WorkoutsPlaceholder
             message={t(selectedPower ? 'analytics.power.missingLift' : 'analytics.power.missing')}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../../components/common/AppText';
 import { Figure } from '../../../../components/common/Figure';
@@ -9,9 +9,14 @@ import type { GroupPower } from '../../../../domain/stats/power';
 import { POWER_COLORS } from '../../chartSeries';
 import { useStatFormatters } from '../../hooks/useStatFormatters';
 
+/** The narrowest window, at the default text size, in which three large figures fit side by side. */
+const MIN_WIDTH_FOR_LARGE_FIGURES = 375;
+
 export function PowerLegend({ groupPowers }: { groupPowers: readonly GroupPower[] }): ReactElement {
   const { t } = useTranslation();
   const { unitLabel, formatFigure } = useStatFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const variant = width / fontScale < MIN_WIDTH_FOR_LARGE_FIGURES ? 'subheading' : 'heading';
   return (
     <View style={styles.legend}>
       {groupPowers.map(({ group, points }) => {
@@ -25,9 +30,13 @@ export function PowerLegend({ groupPowers }: { groupPowers: readonly GroupPower[
               </AppText>
             </View>
             {lastPoint ? (
-              <Figure value={formatFigure(lastPoint.smoothedValue)} unit={unitLabel} />
+              <Figure
+                variant={variant}
+                value={formatFigure(lastPoint.smoothedValue)}
+                unit={unitLabel}
+              />
             ) : (
-              <Figure value="—" color={colors.textSecondary} />
+              <Figure variant={variant} value="—" color={colors.textSecondary} />
             )}
             <AppText variant="micro" color={colors.textSecondary}>
               {t(`analytics.power.blend.${group}`)}

@@ -21,6 +21,7 @@ import { RangeFrame } from '../RangeFrame';
 
 /** A year of single weeks. Longer ranges join weeks. */
 const MAX_BAR_COUNT = 53;
+const MAX_LABELED_BAR_COUNT = 5;
 const CHART_HEIGHT = 170;
 const MISSED_TARGET_COLOR = withOpacity(colors.orange, opacities.tintBorder);
 
@@ -45,6 +46,7 @@ export function FrequencyCard(): ReactElement {
     const date = formatDate(weekStart);
     return {
       key: weekStart,
+      label: formatDate(weekStart, 'dayMonth'),
       value: dayCount,
       target: targetDayCount,
       color: dayCount >= targetDayCount ? colors.orange : MISSED_TARGET_COLOR,
@@ -68,7 +70,11 @@ export function FrequencyCard(): ReactElement {
           bars={periods.map(toBar)}
           color={colors.orange}
           unitLabel={t('analytics.volume.frequencyUnit')}
-          dayRange={[periods[0]?.dayNumber ?? 0, periods.at(-1)?.dayNumber ?? 0]}
+          dayRange={
+            periods.length > MAX_LABELED_BAR_COUNT
+              ? [periods[0]!.dayNumber, periods.at(-1)!.dayNumber]
+              : undefined
+          }
           height={CHART_HEIGHT}
           accessibilityLabel={t('analytics.volume.frequencySummary', counts)}
           onSelectionChange={haptics.playSelection}

@@ -38,7 +38,7 @@ export function VolumeCard(): ReactElement {
       lineValue: convertFromKg(means?.[index] ?? value, unit),
     }));
     const name = t('analytics.volume.title');
-    return [{ key: 'volume', name, color: colors.yellow, points: chartPoints, hasArea: true }];
+    return [{ key: 'volume', name, color: colors.yellow, points: chartPoints, hasStems: true }];
   }, [points, t, unit]);
   const ranged = useRangedSeries(allSeries, '3m');
 
