@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 
@@ -29,14 +30,17 @@ def create_app(
     database = Database(settings.database_url)
 
     @asynccontextmanager
-    async def close_database_on_shutdown(_app: FastAPI) -> AsyncIterator[None]:
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        # Every full garbage collection would otherwise scan all imported modules, which doubles
+        # the time of a large sync request.
+        gc.freeze()
         yield
         database.close()
 
     app = FastAPI(
         title="Ironline API",
         version="1.0.0",
-        lifespan=close_database_on_shutdown,
+        lifespan=manage_lifespan,
         docs=None,
         # The generated client names each hook after its operation id.
         generate_unique_id_function=lambda route: route.name,

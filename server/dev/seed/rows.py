@@ -26,7 +26,7 @@ def push_rows(database: Database, user_id: str, rows: Sequence[Row]) -> None:
     for start in range(0, len(operations), OPERATION_LIMIT.max):
         with database.write() as session:
             batch = operations[start : start + OPERATION_LIMIT.max]
-            for result in push_operations(session, user_id, batch):
+            for result in push_operations(session, user_id, batch).results:
                 if result.status == "rejected":
                     raise ValueError(f"a seed row was rejected: {result.error.message}")
 

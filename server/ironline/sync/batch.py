@@ -34,6 +34,7 @@ class Batch:
         self._latest_version = get_latest_version(session, user_id)
         self._changed_rows: dict[Entity, dict[str, Row | None]] = defaultdict(dict)
         self._new_operation_ids: list[str] = []
+        self.rows_by_version: dict[int, Row | None] = {}
 
         row_ids = {operation.row_id for operation in operations}
         self.row_states = self._load_row_states(row_ids)
@@ -51,6 +52,7 @@ class Batch:
         """Replace or delete a row, and return its new version."""
         self._latest_version += 1
         self._changed_rows[entity][row_id] = row
+        self.rows_by_version[self._latest_version] = row
         self.row_states[entity, row_id] = RowState(self.user_id, self._latest_version, row is None)
         if isinstance(row, ExerciseRow):
             self.merge_targets[row_id] = row.merged_into_id

@@ -1,9 +1,10 @@
 from collections import defaultdict
+from collections.abc import Mapping
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from ironline.sync.entities import Entity
+from ironline.sync.entities import Entity, Row
 from ironline.sync.models import RowVersion
 from ironline.sync.schemas import SyncChange
 from ironline.sync.storage import load_rows
@@ -11,8 +12,13 @@ from ironline.sync.storage import load_rows
 PAGE_ROW_COUNT = 500
 
 
-def pull_changes(session: Session, user_id: str, after_version: int) -> list[SyncChange]:
-    """Return one page of the rows that changed after `after_version`, oldest change first."""
+def pull_changes(
+    session: Session, user_id: str, after_version: int, pushed_rows: Mapping[int, Row | None]
+) -> list[SyncChange]:
+    """Return one page of the rows that changed after `after_version`, oldest change first.
+
+    `pushed_rows` holds what this request wrote, by version, which need not be read back.
+    """
     states = session.execute(
         select(RowVersion.entity, RowVersion.row_id, RowVersion.version)
         .where(RowVersion.user_id == user_id, RowVersion.version > after_version)
@@ -20,15 +26,16 @@ def pull_changes(session: Session, user_id: str, after_version: int) -> list[Syn
         .limit(PAGE_ROW_COUNT)
     ).all()
 
-    row_ids_by_entity: dict[Entity, list[str]] = defaultdict(list)
-    for entity, row_id, _ in states:
-        row_ids_by_entity[entity].append(row_id)
-    rows = {
-        (entity, row.id): row
-        for entity, row_ids in row_ids_by_entity.items()
-        for row in load_rows(session, entity, row_ids)
-    }
+    versions_to_load: dict[Entity, dict[str, int]] = defaultdict(dict)
+    for entity, row_id, version in states:
+        if version not in pushed_rows:
+            versions_to_load[entity][row_id] = version
+    rows_by_version = dict(pushed_rows)
+    for entity, versions_by_row_id in versions_to_load.items():
+        for row in load_rows(session, entity, versions_by_row_id.keys()):
+            rows_by_version[versions_by_row_id[row.id]] = row
+
     return [
-        SyncChange(entity=entity, row_id=row_id, version=version, row=rows.get((entity, row_id)))
+        SyncChange(entity=entity, row_id=row_id, version=version, row=rows_by_version.get(version))
         for entity, row_id, version in states
     ]

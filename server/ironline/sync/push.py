@@ -1,6 +1,7 @@
 """Decides the result of each operation, in order."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
 
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
@@ -8,7 +9,7 @@ from sqlalchemy.orm import Session
 from ironline.enums import WorkoutStatus
 from ironline.errors import ApiError
 from ironline.sync.batch import Batch
-from ironline.sync.entities import WORKOUT_ENTITIES, Entity
+from ironline.sync.entities import WORKOUT_ENTITIES, Entity, Row
 from ironline.sync.errors import ForeignIdError, RowDeletedError, WorkoutConflictError
 from ironline.sync.schemas import (
     AppliedResult,
@@ -25,9 +26,15 @@ from ironline.workouts.schemas import ActiveWorkoutRow, WorkoutRow
 ACTIVE_WORKOUT_VERSION = 0
 
 
+@dataclass(frozen=True)
+class PushOutcome:
+    results: list[OperationResult]
+    rows_by_version: Mapping[int, Row | None]
+
+
 def push_operations(
     session: Session, user_id: str, operations: Sequence[SyncOperation | RejectedResult]
-) -> list[OperationResult]:
+) -> PushOutcome:
     """Apply `operations`, in which a malformed one is already represented by its rejection."""
     batch = Batch(
         session, user_id, [item for item in operations if isinstance(item, SyncOperation)]
@@ -37,7 +44,7 @@ def push_operations(
         for item in operations
     ]
     batch.write()
-    return results
+    return PushOutcome(results, batch.rows_by_version)
 
 
 def _process_operation(batch: Batch, operation: SyncOperation) -> OperationResult:

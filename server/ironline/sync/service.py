@@ -2,9 +2,8 @@ from ironline.auth.service import load_user
 from ironline.database import Database
 from ironline.sync.entities import WORKOUT_ENTITIES
 from ironline.sync.pull import pull_changes
-from ironline.sync.push import push_operations
+from ironline.sync.push import PushOutcome, push_operations
 from ironline.sync.schemas import (
-    OperationResult,
     SyncCursor,
     SyncOperation,
     SyncRequest,
@@ -26,19 +25,19 @@ def run_sync(database: Database, user_id: str, request: SyncRequest) -> SyncResp
                 restored_version=get_restored_version(session, user_id, request.cursor.epoch),
             )
 
-    results: list[OperationResult] = []
+    pushed = PushOutcome(results=[], rows_by_version={})
     if request.operations:
         with database.write() as session:
             user = load_user(session, user_id)
-            results = push_operations(session, user.id, request.operations)
+            pushed = push_operations(session, user.id, request.operations)
 
     after_version = request.cursor.version if request.cursor else 0
     with database.read() as session:
-        changes = pull_changes(session, user_id, after_version)
+        changes = pull_changes(session, user_id, after_version, pushed.rows_by_version)
         latest_version = get_latest_version(session, user_id)
     version = changes[-1].version if changes else after_version
     return SyncResponse(
-        results=results,
+        results=pushed.results,
         changes=changes,
         cursor=SyncCursor(epoch=epoch_id, version=version),
         has_more=version < latest_version,

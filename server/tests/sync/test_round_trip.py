@@ -80,3 +80,10 @@ def test_workout_keeps_its_decimals_order_and_repeated_exercises(client):
     client.save("workout", workout)
 
     assert client.pull_rows("workout") == [workout]
+
+
+@pytest.mark.parametrize("entity", ROW_BUILDERS)
+def test_pushing_device_receives_the_change_that_others_pull(client, second_device, entity):
+    response = client.sync(builders.build_upsert(entity, ROW_BUILDERS[entity](client.user_id)))
+
+    assert response["changes"] == second_device.sync()["changes"]
