@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Any
 
-from pydantic import GetCoreSchemaHandler, GetJsonSchemaHandler
+from pydantic import Field, GetCoreSchemaHandler, GetJsonSchemaHandler
 from pydantic.json_schema import JsonSchemaValue
 from pydantic_core import CoreSchema, core_schema
 
@@ -20,22 +20,22 @@ class Limit:
         self, source_type: Any, handler: GetCoreSchemaHandler
     ) -> CoreSchema:
         schema: Any = handler(source_type)
-        is_number = schema["type"] in {"int", "float"}
-        if is_number:
-            schema.update(ge=self.min, le=self.max)
-        else:
+        if schema["type"] == "list":
+            # A custom error would hide the error of an item.
+            return core_schema.list_schema(
+                schema["items_schema"], min_length=self.min, max_length=self.max, fail_fast=True
+            )
+        if schema["type"] == "str":
             schema.update(min_length=self.min, max_length=self.max)
-        if schema["type"] in {"list", "dict"}:
-            # A custom error would hide the errors of the items.
-            return schema  # type: ignore[no-any-return]
+            error_type, message = "invalid_length", "must be a string of {min} to {max} characters"
+        else:
+            schema.update(ge=self.min, le=self.max)
+            error_type, message = "out_of_range", "must be between {min} and {max}"
+        # Pydantic's own errors name only the bound that was crossed.
         return core_schema.custom_error_schema(
             schema,
-            custom_error_type="out_of_range" if is_number else "invalid_length",
-            custom_error_message=(
-                "must be between {min} and {max}"
-                if is_number
-                else "must be a string of {min} to {max} characters"
-            ),
+            custom_error_type=error_type,
+            custom_error_message=message,
             custom_error_context={"min": self.min, "max": self.max},
         )
 
@@ -43,6 +43,14 @@ class Limit:
         self, schema: CoreSchema, handler: GetJsonSchemaHandler
     ) -> JsonSchemaValue:
         return handler(schema) | describe_limits(self)
+
+
+def limit_items(max_count: int, min_count: int = 0) -> Any:
+    """Return `Annotated` metadata that bounds a collection without publishing a limit.
+
+    Validation stops at the first invalid item: the errors of a 4 MB body can fill gigabytes.
+    """
+    return Field(min_length=min_count, max_length=max_count, fail_fast=True)
 
 
 def describe_limits(*limits: Limit) -> dict[str, Any]:

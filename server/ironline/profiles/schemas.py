@@ -3,7 +3,7 @@ from typing import Annotated
 from pydantic import Field
 
 from ironline.enums import ExperienceLevel, FoodGoal, Mode, Sex, WeightUnit
-from ironline.limits import Limit
+from ironline.limits import Limit, limit_items
 from ironline.schemas import ApiModel, LocalDate, SyncedRow
 
 AGE_LIMIT = Limit("age", 13, 100)
@@ -29,7 +29,7 @@ class ProfileRow(SyncedRow):
     language: Language
     mode: Mode
     preferred_weekly_day_count: WeeklyDayCount
-    weekly_targets: Annotated[list[WeeklyTarget], Field(min_length=1, max_length=5_000)]
+    weekly_targets: Annotated[list[WeeklyTarget], limit_items(5_000, min_count=1)]
 
 
 class Plate(ApiModel):
@@ -49,7 +49,7 @@ class PlateInventories(ApiModel):
 
 class TrainingSettingsRow(SyncedRow):
     default_rest_seconds: RestSeconds
-    rest_seconds_by_exercise_id: Annotated[dict[str, RestSeconds], Field(max_length=5_000)]
+    rest_seconds_by_exercise_id: Annotated[dict[str, RestSeconds], limit_items(5_000)]
     is_rpe_enabled: bool
     plate_inventories: PlateInventories
 

@@ -3,6 +3,7 @@ from typing import Annotated, Self
 from pydantic import Field, model_validator
 
 from ironline.enums import Confidence, MuscleGroup, Tier
+from ironline.limits import limit_items
 from ironline.logs.schemas import BodyweightKg
 from ironline.schemas import ApiModel, Id, LocalDate, TimestampMs
 from ironline.sync.schemas import SyncCursor
@@ -38,10 +39,10 @@ class MuscleScoreRow(ApiModel):
 
 class Stats(ApiModel):
     date: LocalDate
-    personal_records: Annotated[list[PersonalRecordRow], Field(max_length=10_000)]
-    dots_snapshots: Annotated[list[DotsSnapshotRow], Field(max_length=2_000)]
+    personal_records: Annotated[list[PersonalRecordRow], limit_items(10_000)]
+    dots_snapshots: Annotated[list[DotsSnapshotRow], limit_items(2_000)]
     muscle_scores: Annotated[
-        list[MuscleScoreRow], Field(min_length=len(MuscleGroup), max_length=len(MuscleGroup))
+        list[MuscleScoreRow], limit_items(len(MuscleGroup), min_count=len(MuscleGroup))
     ]
     current_tier: Tier | None
     weekly_frequency: Annotated[float, Field(ge=0, le=7)]

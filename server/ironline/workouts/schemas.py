@@ -4,7 +4,7 @@ from pydantic import Field, field_validator
 from pydantic_core import PydanticCustomError
 
 from ironline.enums import TrainingPlan, WeightUnit
-from ironline.limits import Limit
+from ironline.limits import Limit, limit_items
 from ironline.schemas import ApiModel, DatedRow, Id, Notes, TimestampMs
 
 WORKOUT_SET_LIMIT = Limit("workoutSetCount", 1, 500)
@@ -34,7 +34,7 @@ class ExerciseEntry(ApiModel):
 
 
 class WorkoutExerciseRow(ExerciseEntry):
-    sets: Annotated[list[SetRow], Field(max_length=WORKOUT_SET_LIMIT.max)]
+    sets: Annotated[list[SetRow], limit_items(WORKOUT_SET_LIMIT.max)]
 
 
 class ActiveWorkoutRow(DatedRow):
@@ -50,7 +50,7 @@ class WorkoutRow(DatedRow):
     plan: TrainingPlan | None
     import_id: Id | None
     import_key: Annotated[str, Limit("importKey", 1, 500)] | None
-    exercises: Annotated[list[WorkoutExerciseRow], Field(max_length=WORKOUT_SET_LIMIT.max)]
+    exercises: Annotated[list[WorkoutExerciseRow], limit_items(WORKOUT_SET_LIMIT.max)]
 
     @field_validator("exercises")
     @classmethod

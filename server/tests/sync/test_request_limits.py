@@ -1,4 +1,14 @@
-from tests.builders import build_meal, build_upsert
+import pytest
+from pydantic import ValidationError
+
+from ironline.workouts.schemas import WorkoutRow
+from tests.builders import (
+    build_meal,
+    build_set,
+    build_upsert,
+    build_workout,
+    build_workout_exercise,
+)
 
 MEBIBYTE = 1024 * 1024
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -38,3 +48,12 @@ def test_larger_body_without_a_declared_length_is_refused(client):
 
 def test_deeply_nested_json_is_refused(client):
     assert client.post("/sync", content=b"[" * 100_000, headers=JSON_HEADERS).status_code == 400
+
+
+def test_validation_stops_at_the_first_invalid_set():
+    exercise = build_workout_exercise("squat", [build_set(reps=0)] * 500)
+
+    with pytest.raises(ValidationError) as error:
+        WorkoutRow.model_validate(build_workout(exercises=[exercise] * 500))
+
+    assert error.value.error_count() == 1
