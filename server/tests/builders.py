@@ -158,6 +158,22 @@ def build_planned_training_day(user_id, date="2026-06-12", **fields):
     return {"id": f"{user_id}:{date}", "date": str(date), "isPlanned": True} | fields
 
 
+def build_personal_record():
+    return {"exerciseId": "bench_press", "e1rmKg": 122.5, "setId": "w:0", "achievedAtMs": 1_000}
+
+
+def build_dots_snapshot():
+    return {
+        "date": "2026-05-30",
+        "squatKg": 206.7,
+        "benchKg": 144.7,
+        "deadliftKg": 248,
+        "bodyweightKg": 83,
+        "score": 404.6,
+        "tier": "advanced",
+    }
+
+
 def build_stats(cursor, **fields):
     """Build a `PUT /stats` body in which every muscle group scores 60 kg at high confidence."""
     score = {"avgWorkingKg": 60, "exerciseCount": 3, "setCount": 30, "confidence": "high"}

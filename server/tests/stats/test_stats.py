@@ -1,17 +1,9 @@
 import pytest
 
-from tests.builders import build_meal, build_stats
+from tests.builders import build_dots_snapshot, build_meal, build_personal_record, build_stats
 
-RECORD = {"exerciseId": "bench_press", "e1rmKg": 122.5, "setId": "w:0", "achievedAtMs": 1_000}
-SNAPSHOT = {
-    "date": "2026-05-30",
-    "squatKg": 206.7,
-    "benchKg": 144.7,
-    "deadliftKg": 248,
-    "bodyweightKg": 83,
-    "score": 404.6,
-    "tier": "advanced",
-}
+RECORD = build_personal_record()
+SNAPSHOT = build_dots_snapshot()
 
 
 def put_stats(client, **fields):
