@@ -1,3 +1,5 @@
 export type FormCheckRoutes = {
   FormChecks: undefined;
+  NewFormCheck: { exerciseId: string } | undefined;
+  FormCheck: { formCheckId: string };
 };

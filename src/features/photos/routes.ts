@@ -1,3 +1,5 @@
 export type PhotosRoutes = {
   Photos: undefined;
+  Photo: { photoId: string };
+  PhotoComparison: undefined;
 };

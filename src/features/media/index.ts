@@ -1,0 +1,12 @@
+export { CameraPermissionSheet } from './components/CameraPermissionSheet';
+export { DeleteButton } from './components/DeleteButton';
+export { IconLine } from './components/IconLine';
+export { ImageLabel } from './components/ImageLabel';
+export { QueryContent } from './components/QueryContent';
+export { RecordJobStatus } from './components/RecordJobStatus';
+export { ServerImage } from './components/ServerImage';
+export { UploadStatus } from './components/UploadStatus';
+export { type CameraAccess, useCameraAccess } from './hooks/useCameraAccess';
+export { useMediaSource } from './hooks/useMediaSource';
+export { useRecordJob } from './hooks/useRecordJob';
+export { type Upload, useUpload } from './hooks/useUpload';
