@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { createAuthBrowser } from '../../src/services/expo/authBrowser';
-import { appState, network } from '../../src/services/expo/connectivity';
+import { appState } from '../../src/services/expo/connectivity';
 import { locale } from '../../src/services/expo/locale';
 import { createSocket } from '../../src/services/expo/socket';
 import type { Services } from '../../src/services/types';
@@ -16,6 +16,7 @@ import {
   keepScreenAwake,
   layoutDirection,
   location,
+  network,
   notifications,
   openSystemSettings,
   secureStorage,

@@ -16,6 +16,8 @@ export interface PreviewSettings {
   /** Null simulates a phone without a location fix. */
   coordinates: Coordinates | null;
   isRightToLeft: boolean;
+  /** Makes the network service report no connection. It does not block requests. */
+  isOffline: boolean;
 }
 
 const DEFAULT_SETTINGS: PreviewSettings = {
@@ -24,6 +26,7 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   refusedPrompts: [],
   coordinates: { latitude: 52.52, longitude: 13.41 },
   isRightToLeft: false,
+  isOffline: false,
 };
 
 function readStoredSettings(): Partial<PreviewSettings> {

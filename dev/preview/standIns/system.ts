@@ -1,3 +1,4 @@
+import type { NetworkService } from '../../../src/services/connectivity';
 import type { Haptics } from '../../../src/services/haptics';
 import type { LayoutDirection } from '../../../src/services/locale';
 import type { LocationService } from '../../../src/services/location';
@@ -11,6 +12,17 @@ export const secureStorage: SecureStorage = {
   getItem: async (key) => localStorage.getItem(SECURE_STORAGE_PREFIX + key),
   setItem: async (key, value) => localStorage.setItem(SECURE_STORAGE_PREFIX + key, value),
   removeItem: async (key) => localStorage.removeItem(SECURE_STORAGE_PREFIX + key),
+};
+
+export const network: NetworkService = {
+  subscribe(listener) {
+    const reportState = (): void => listener(navigator.onLine && !readSettings().isOffline);
+    const controller = new AbortController();
+    window.addEventListener('online', reportState, { signal: controller.signal });
+    window.addEventListener('offline', reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
 };
 
 export const haptics: Haptics = {

@@ -1,4 +1,4 @@
-import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import type { Browser, BrowserContextOptions, Page, Route } from '@playwright/test';
 
 import {
   PREVIEW_SETTINGS_KEY,
@@ -14,7 +14,7 @@ import { API_URL, PREVIEW_URL } from './addresses';
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const DEVICE_EVENT_PREFIX = '[device] ';
 
-export type DeviceOptions = Partial<PreviewSettings> &
+export type DeviceOptions = Partial<Omit<PreviewSettings, 'isOffline'>> &
   Pick<BrowserContextOptions, 'locale' | 'timezoneId'> & {
     /** Starts the page's clock at this instant. `page.clock` then controls it. */
     now?: Date;
@@ -28,6 +28,10 @@ async function createSessionEntries(account: Account): Promise<{ name: string; v
     name: SECURE_STORAGE_PREFIX + key,
     value,
   }));
+}
+
+function abortRequest(route: Route): Promise<void> {
+  return route.abort('internetdisconnected');
 }
 
 /** One simulated phone: a browser context with its own storage. */
@@ -65,16 +69,24 @@ export class Device {
     return device;
   }
 
-  /** Switches airplane mode. The app's own bundle and assets stay available, as on a phone. */
+  /**
+   * Switches airplane mode. The browser's own offline mode would also block the app's bundle and
+   * assets, which a phone has locally.
+   */
   async setOffline(isOffline: boolean): Promise<void> {
     const context = this.page.context();
-    if (isOffline) {
-      await context.route(`${PREVIEW_URL}/**`, async (route) =>
-        route.fulfill({ response: await route.fetch() }),
-      );
-    }
-    await context.setOffline(isOffline);
-    if (!isOffline) await context.unroute(`${PREVIEW_URL}/**`);
+    if (isOffline) await context.route(`${API_URL}/**`, abortRequest);
+    else await context.unroute(`${API_URL}/**`, abortRequest);
+    await this.page.evaluate(
+      ([key, changes]) => {
+        localStorage.setItem(
+          key,
+          JSON.stringify({ ...JSON.parse(localStorage.getItem(key) ?? '{}'), ...changes }),
+        );
+        window.dispatchEvent(new Event(changes.isOffline ? 'offline' : 'online'));
+      },
+      [PREVIEW_SETTINGS_KEY, { isOffline }] as const,
+    );
   }
 
   /** Kills the app and starts it again with the same storage. */
