@@ -7,7 +7,7 @@ const EXERCISES = [
   { name: 'Squat (Barbell)', startWeight: 80 },
   { name: 'Bench Press (Barbell)', startWeight: 60 },
   { name: 'Deadlift (Barbell)', startWeight: 100 },
-  { name: 'Low Bar Squat', startWeight: 70 },
+  { name: 'Safety Bar Squat', startWeight: 70 },
   { name: 'Landmine Row', startWeight: 30 },
 ];
 

@@ -3,11 +3,13 @@
  * A variant must never be listed here.
  */
 export const BARBELL_LIFT_NAMES: Record<string, string> = {
-  bench_press: `Bench, Bench Press, Press de Banca, Press Banca, Supino, Supino Reto, Développé Couché,
+  bench_press: `Bench, Bench Press, Bench Press Touch and Go,
+    Press de Banca, Press Banca, Supino, Supino Reto, Développé Couché,
     Bankdrücken, Panca Piana, Distensioni su Panca, Bankdrukken, Wyciskanie na ławce,
     Wyciskanie leżąc, Bänkpress, Жим лежа, Жим лежачи, ضغط البنش, बेंच प्रेस, Đẩy ngực, เบนช์เพรส,
     ベンチプレス, 벤치프레스, 벤치 프레스, 卧推, 杠铃卧推`,
-  squat: `Squat, Back Squat, Sentadilla, Agachamento, Agachamento Livre, Kniebeuge, Kniebeugen,
+  squat: `Squat, Back Squat, Low Bar Squat, High Bar Squat,
+    Sentadilla, Agachamento, Agachamento Livre, Kniebeuge, Kniebeugen,
     Przysiad, Przysiady, Knäböj, Присед, Приседания, Приседания со, Присідання, سكوات, القرفصاء,
     स्क्वाट, Gánh tạ, สควอท, スクワット, 스쿼트, 深蹲, 杠铃深蹲`,
   deadlift: `Deadlift, Conventional Deadlift, Peso Muerto, Levantamento Terra, Soulevé de Terre,

@@ -46,6 +46,7 @@ test.each([
   ['Flat Barbell Bench Press', 'bench_press'],
   ['Incline DB Bench Press', 'dumbbell_incline_bench_press'],
   ['pullups', 'pull_up'],
+  ['Low Bar Squat (Barbel)', 'squat'],
   ['Chin Up (Weighted)', 'chin_up'],
   ['Press de Banca (Barra)', 'bench_press'],
   ['Développé couché (barre)', 'bench_press'],
@@ -77,7 +78,7 @@ test('an equipment column keeps a variant from the tracked lift', () => {
 });
 
 test('a similar exercise is only suggested', () => {
-  expect(matchName('Low Bar Squat')).toMatchObject({
+  expect(matchName('Safety Bar Squat')).toMatchObject({
     exerciseId: null,
     suggestedExerciseId: 'squat',
   });
@@ -100,9 +101,9 @@ test("the user's own exercise wins over the catalog", () => {
 });
 
 test('a merged exercise matches its target', () => {
-  const exercise = buildCustomExercise({ name: 'Low Bar Squat', mergedIntoId: 'squat' });
+  const exercise = buildCustomExercise({ name: 'Safety Bar Squat', mergedIntoId: 'squat' });
 
-  expect(matchName('Low Bar Squat', {}, [exercise])?.exerciseId).toBe('squat');
+  expect(matchName('Safety Bar Squat', {}, [exercise])?.exerciseId).toBe('squat');
 });
 
 test('an exported custom exercise with a catalog name stays custom', () => {

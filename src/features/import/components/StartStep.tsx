@@ -67,7 +67,7 @@ export function StartStep({ failure, onPickFile }: StartStepProps): ReactElement
         {SOURCE_APPS.map((format) => (
           <ListRow
             key={format}
-            leading={<Avatar name={FORMAT_NAMES[format]} />}
+            leading={<Avatar name={FORMAT_NAMES[format]} size={40} />}
             title={FORMAT_NAMES[format]}
             subtitle={t(`import.start.${format}Steps`)}
           />

@@ -46,7 +46,7 @@ test('unmatched names become custom exercises', async () => {
 
   await importText(store, buildStrongExport(3));
 
-  expect(listActiveNames(store)).toEqual(['Landmine Row', 'Low Bar Squat']);
+  expect(listActiveNames(store)).toEqual(['Landmine Row', 'Safety Bar Squat']);
 });
 
 test('the weight of an assisted exercise is saved as assistance', async () => {
