@@ -78,6 +78,9 @@ class SyncClient:
         crew: Json = self.http.get(f"/crews/{response.raise_for_status().json()['id']}").json()
         return crew
 
+    def join_crew(self, crew: Json) -> None:
+        self.http.post("/crews/join", json={"inviteCode": crew["inviteCode"]}).raise_for_status()
+
     def request_food_adjustment(self) -> str:
         """Return the id of the job."""
         body = {

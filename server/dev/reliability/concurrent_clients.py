@@ -50,9 +50,9 @@ def create_clients(url: str, client_count: int) -> list[SyncClient]:
     for index, client in enumerate(clients):
         client.become_discoverable()
         if index % CREW_SIZE == 0:
-            invitation = {"inviteCode": client.create_crew()["inviteCode"]}
+            crew = client.create_crew()
         else:
-            client.http.post("/crews/join", json=invitation).raise_for_status()
+            client.join_crew(crew)
     return clients
 
 
