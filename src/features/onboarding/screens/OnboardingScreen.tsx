@@ -48,14 +48,11 @@ export function OnboardingScreen(): ReactElement {
           </View>
         }
         footer={
-          <>
-            {isFirstStep && <SignOutButton variant="ghost" />}
-            <Button
-              label={t(isLastStep ? 'onboarding.finish' : 'common.continue')}
-              isLoading={isLastStep && form.isSubmitting}
-              onPress={form.handleSubmit}
-            />
-          </>
+          <Button
+            label={t(isLastStep ? 'onboarding.finish' : 'common.continue')}
+            isLoading={isLastStep && form.isSubmitting}
+            onPress={form.handleSubmit}
+          />
         }
       >
         <PageIntro
@@ -64,6 +61,7 @@ export function OnboardingScreen(): ReactElement {
           message={t(`onboarding.${step}.message`)}
         />
         <StepFields step={step} />
+        {isFirstStep && <SignOutButton variant="ghost" />}
       </Screen>
     </FormikProvider>
   );
