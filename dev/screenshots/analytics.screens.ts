@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { buildBodyEntry } from '../../test/builders/rows';
+import {
+  buildBodyEntry,
+  buildCustomExercise,
+  buildSet,
+  buildWorkout,
+} from '../../test/builders/rows';
 import { buildMeetWorkout } from '../../test/builders/statistics';
 import { pressButton } from '../../test/e2e/support/accountActions';
 import {
@@ -83,15 +88,6 @@ test('selections and details', async ({ openApp }) => {
   await pressButton(page, t('common.seeAll'));
   await capture(page, 'profile-records');
   await pressButton(page, t('common.back'));
-  await page.getByTestId('open-ExerciseLibrary').click();
-  for (const exerciseId of ['pull_up', 'dip'] as const) {
-    const name = t(`exercises.names.${exerciseId}`);
-    await page.getByRole('searchbox').fill(name);
-    await page.getByText(name, { exact: true }).first().click();
-    await capture(page, `exercise-detail-${exerciseId}`);
-    await pressButton(page, t('common.back'));
-  }
-  await pressButton(page, t('common.back'));
 
   await openBodyLog(page);
   await capture(page, 'body-log');
@@ -102,6 +98,27 @@ test('selections and details', async ({ openApp }) => {
   await capture(page, 'body-form-edit');
   await pressButton(page, t('common.delete'));
   await capture(page, 'body-form-delete');
+});
+
+test('exercises without an e1RM', async ({ openApp }) => {
+  const assisted = buildCustomExercise({ name: 'Band Pull-up', isAssisted: true });
+  const unused = buildCustomExercise({ name: 'Zercher Carry' });
+  const workouts = [5, 6, 6, 8, 9].map((reps, index) =>
+    buildWorkout(getDateDaysAgo(30 - 7 * index), {
+      [assisted.id]: [buildSet(0, reps, { assistanceKg: 20, rpe: 8.5 })],
+    }),
+  );
+  const { page } = await openApp(
+    await createAccount({ exercise: [assisted, unused], workout: workouts }),
+  );
+  await page.getByTestId('tab-Profile').click();
+  await page.getByTestId('open-ExerciseLibrary').click();
+  for (const [state, { name }] of Object.entries({ assisted, unused })) {
+    await page.getByRole('searchbox').fill(name);
+    await page.getByRole('button', { name }).first().click();
+    await capture(page, `exercise-detail-${state}`);
+    await pressButton(page, t('common.back'));
+  }
 });
 
 test('a year’s gap and stale lifts', async ({ openApp }) => {

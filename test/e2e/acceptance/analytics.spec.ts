@@ -49,7 +49,8 @@ test('acceptance check 4: four weekly entries give −0.5 kg/week and a dashed f
   await addWeighIn(page, '79.0', getDateDaysAgo(7));
   await addWeighIn(page, '78.5');
 
-  await expect(page.getByText('−0.5 kg/week')).toBeVisible();
-  await expect(page.getByText('At this rate: 76.5 kg')).toBeVisible();
+  const weightCard = page.getByTestId('weight-chart').locator('..');
+  await expect(weightCard).toContainText('−0.5 kg/week');
+  await expect(weightCard).toContainText('At this rate: 76.5 kg');
   await expect(page.getByTestId('chart-forecast').locator('path[stroke-dasharray]')).toBeVisible();
 });
