@@ -1,11 +1,8 @@
 import type { ConcurrentlyCommandInput } from 'concurrently';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 export const PREVIEW_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/preview');
-
-const POLL_INTERVAL_MS = 250;
 
 type Environment = Record<string, string>;
 type Command = Exclude<ConcurrentlyCommandInput, string>;
@@ -42,16 +39,4 @@ export function createMetroCommand(
     // Metro needs neither an Expo account nor Expo's servers.
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
   };
-}
-
-/** Resolves once `url` answers with a 2xx status. The polling does not keep the process alive. */
-export async function waitForUrl(url: string): Promise<void> {
-  while (
-    !(await fetch(url).then(
-      ({ ok }) => ok,
-      () => false,
-    ))
-  ) {
-    await sleep(POLL_INTERVAL_MS, undefined, { ref: false });
-  }
 }

@@ -1,8 +1,9 @@
 // Starts the API, a job worker, Metro for the phone and the browser preview, until Ctrl-C.
-import concurrently from 'concurrently';
+import concurrently, { type CloseEvent } from 'concurrently';
 import { readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import {
@@ -10,8 +11,9 @@ import {
   createPythonCommand,
   PREVIEW_DIRECTORY,
   REPOSITORY_ROOT,
-  waitForUrl,
 } from './commands';
+
+const POLL_INTERVAL_MS = 250;
 
 const { values: options } = parseArgs({
   options: {
@@ -22,6 +24,18 @@ const { values: options } = parseArgs({
     'job-stand-in': { type: 'string' },
   },
 });
+
+/** Resolves once `url` answers with a 2xx status. The polling does not keep the process alive. */
+async function waitForUrl(url: string): Promise<void> {
+  while (
+    !(await fetch(url).then(
+      ({ ok }) => ok,
+      () => false,
+    ))
+  ) {
+    await sleep(POLL_INTERVAL_MS, undefined, { ref: false });
+  }
+}
 
 function getNetworkAddress(): string {
   const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
@@ -46,7 +60,7 @@ async function printAddresses(): Promise<void> {
 }
 
 const bindAddress = options.localhost ? '127.0.0.1' : '0.0.0.0';
-const standInOption = options['job-stand-in'] ? `--stand-in ${options['job-stand-in']}` : '';
+const standInOption = options['job-stand-in'] ? ` --stand-in ${options['job-stand-in']}` : '';
 const appEnvironment = { EXPO_PUBLIC_API_PORT: options['api-port'] };
 
 const { commands, result } = concurrently(
@@ -57,7 +71,7 @@ const { commands, result } = concurrently(
       { PUBLIC_URL: apiUrl },
     ),
     // Without Redis, the worker prints one line and exits with status 0.
-    createPythonCommand('worker', `dev.worker ${standInOption}`),
+    createPythonCommand('worker', `dev.worker${standInOption}`),
     createMetroCommand(
       'preview',
       PREVIEW_DIRECTORY,
@@ -82,6 +96,6 @@ const { commands, result } = concurrently(
 commands.at(-1)?.close.subscribe(() => commands.forEach((command) => command.kill('SIGINT')));
 
 void printAddresses();
-result.catch(() => {
-  process.exitCode = 1;
+result.catch((events: CloseEvent[]) => {
+  process.exitCode = events.some(({ exitCode, killed }) => exitCode !== 0 && !killed) ? 1 : 0;
 });
