@@ -6,6 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { colors, radii, spacing } from '../../../constants/theme';
 import type { WorkoutSession } from '../../../domain/types';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { useSetText } from '../../../i18n/useSetText';
 import { useWorkoutSummaryText } from '../../../i18n/useWorkoutSummaryText';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUnits } from '../../../store/rows/selectors';
@@ -19,9 +20,10 @@ interface WorkoutVersionProps {
 /** One side of a conflict, in enough detail to see how it differs from the other. */
 export function WorkoutVersion({ label, workout }: WorkoutVersionProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatSetWeight } = useFormatters();
+  const { formatDate } = useFormatters();
   const getExerciseName = useExerciseName();
   const units = useAppSelector(selectUnits);
+  const getSetText = useSetText(units);
   const getSummaryText = useWorkoutSummaryText(units);
 
   return (
@@ -41,9 +43,7 @@ export function WorkoutVersion({ label, workout }: WorkoutVersionProps): ReactEl
         <View key={index}>
           <AppText variant="caption">{getExerciseName(exerciseId)}</AppText>
           <AppText variant="caption" color={colors.textSecondary}>
-            {[sets.map((set) => `${formatSetWeight(set, units)} × ${set.reps}`).join(' · '), notes]
-              .join('\n')
-              .trim()}
+            {[sets.map(getSetText).join(' · '), notes].join('\n').trim()}
           </AppText>
         </View>
       ))}
