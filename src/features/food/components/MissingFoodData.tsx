@@ -16,7 +16,7 @@ export function MissingFoodData({ outcome }: { outcome: InsufficientFoodData }):
       <EmptyState
         icon="calendar-clock-outline"
         title={t('food.adjustment.needsDataTitle')}
-        message={t('food.adjustment.needsDataMessage')}
+        message={t('food.adjustment.intro')}
         isCompact
       />
       <ListCard>

@@ -25,8 +25,7 @@ export function TrainingDaySwitch({ day, isToday }: TrainingDaySwitchProps): Rea
       <SwitchRow
         title={t(isToday ? 'food.trainingToday' : 'food.trainingDay')}
         subtitle={t('food.trainingSwitchHint', {
-          restKcal: formatNumber(day.targets.restDayKcal),
-          trainingKcal: formatNumber(day.targets.trainingDayKcal),
+          kcal: formatNumber(day.targets.trainingDayKcal),
         })}
         isOn={day.isTrainingDay}
         onChange={(isOn) => void dispatch(setTrainingPlanned(day.date, isOn))}

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorCode, isConnectionError } from '../../../api/errors';
 import { Button } from '../../../components/common/Button';
+import { EmptyState } from '../../../components/common/EmptyState';
 import { ErrorState } from '../../../components/common/ErrorState';
 import { NeedsConnection } from '../../../components/common/NeedsConnection';
 import { useToast } from '../../../components/common/overlays/ToastProvider';
 import { Screen } from '../../../components/common/Screen';
-import { Skeleton } from '../../../components/common/Skeleton';
 import { StackHeader } from '../../../components/common/StackHeader';
 import { useErrorText } from '../../../i18n/useErrorText';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -17,8 +17,6 @@ import { JobStatus } from '../../jobs';
 import { MissingFoodData } from '../components/MissingFoodData';
 import { ProposalDetails } from '../components/ProposalDetails';
 import { useFoodAdjustment } from '../hooks/useFoodAdjustment';
-
-const SKELETON_HEIGHTS = [148, 188];
 
 export function FoodAdjustmentScreen({ navigation }: ScreenProps<'FoodAdjustment'>): ReactElement {
   const { t } = useTranslation();
@@ -37,12 +35,18 @@ export function FoodAdjustmentScreen({ navigation }: ScreenProps<'FoodAdjustment
     if (outcome?.kind === 'proposal') return <ProposalDetails proposal={outcome} />;
     if (outcome) return <MissingFoodData outcome={outcome} />;
     if (isConnectionError(error)) return <NeedsConnection onRetry={retryRequest} />;
-    if (error)
+    if (error) {
       return <ErrorState message={getErrorText(getErrorCode(error))} onRetry={retryRequest} />;
+    }
     return (
       <>
+        <EmptyState
+          icon="auto-fix"
+          title={t('food.adjustment.introTitle')}
+          message={t('food.adjustment.intro')}
+          isCompact
+        />
         <JobStatus job={job} pendingLabel={t('food.adjustment.pending')} />
-        {job.status === 'pending' && !job.isOffline && <Skeleton heights={SKELETON_HEIGHTS} />}
       </>
     );
   }

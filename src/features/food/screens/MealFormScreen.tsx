@@ -78,6 +78,7 @@ export function MealFormScreen({ route: { params } }: ScreenProps<'MealForm'>): 
         <FormTextField
           name="name"
           label={t('common.name')}
+          placeholder={t('food.mealNameExample')}
           autoFocus={!meal}
           enterKeyHint="next"
           submitBehavior="submit"

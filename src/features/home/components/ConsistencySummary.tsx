@@ -13,13 +13,16 @@ interface ConsistencySummaryProps {
 export function ConsistencySummary({ week, hasStreak }: ConsistencySummaryProps): ReactElement {
   const { t } = useTranslation();
   const { status, trainedDayCount, targetDayCount, remainingDayCount } = week;
+  const isNotStarted = !hasStreak && trainedDayCount === 0;
 
   function getTitle(): string {
+    if (isNotStarted) return t('home.consistency.notStarted');
     if (status === 'atRisk' && !hasStreak) return t('home.consistency.noRestDays');
     return t(`home.consistency.title.${status}`);
   }
 
   function getMessage(): string {
+    if (isNotStarted && status === 'outOfReach') return t('terms.modeDescription.consistency');
     if (status === 'met' || status === 'outOfReach') return t(`home.consistency.${status}`);
     return [
       t('home.consistency.missingDays', { count: targetDayCount - trainedDayCount }),

@@ -29,7 +29,11 @@ export function ModeCard({ mode, data }: { mode: Mode; data: HomeData }): ReactE
   const isCheckinNext = mode === 'sharp' && data.checkin === null;
 
   return (
-    <HeroCard color={modeColors.gradient} style={styles.card} testID="mode-card">
+    <HeroCard
+      color={data.isFirstUse ? colors.card : modeColors.gradient}
+      style={styles.card}
+      testID="mode-card"
+    >
       <Touchable
         aria-label={t('home.changeMode', { mode: modeName })}
         onPress={() => setIsSheetVisible(true)}
@@ -37,7 +41,7 @@ export function ModeCard({ mode, data }: { mode: Mode; data: HomeData }): ReactE
         style={styles.modeButton}
       >
         <AppText variant="captionStrong" color={modeColors.label} style={styles.modeName}>
-          {modeName}
+          {mode === 'sharp' && data.checkin ? t('home.modeWithPlan', { mode: modeName }) : modeName}
         </AppText>
         <Icon name="chevron-down" size={18} color={modeColors.label} />
       </Touchable>

@@ -16,6 +16,7 @@ export function WeekCard({ week, today }: { week: WeekProgress; today: LocalDate
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
+  const { trainedDayCount, targetDayCount } = week;
 
   return (
     <Card
@@ -24,7 +25,11 @@ export function WeekCard({ week, today }: { week: WeekProgress; today: LocalDate
     >
       <SectionHeader
         title={t('home.thisWeek')}
-        detail={t('home.weekProgress', { done: week.trainedDayCount, count: week.targetDayCount })}
+        detail={
+          trainedDayCount > targetDayCount
+            ? t('home.weekExceeded', { count: trainedDayCount })
+            : t('home.weekProgress', { done: trainedDayCount, count: targetDayCount })
+        }
       />
       <View aria-hidden style={styles.days}>
         {week.days.map(({ date, isTrained }) => (
