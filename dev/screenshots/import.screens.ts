@@ -1,4 +1,4 @@
-import { buildStrongExport, STRONG_HEADER } from '../../test/builders/exports';
+import { buildStrongExport, STRONG_HEADER } from '../../test/builders/csvFiles';
 import { openSettings, pressButton } from '../../test/e2e/support/accountActions';
 import { createAccount, t, test } from '../../test/e2e/support/fixtures';
 import { answerUnit, pickCsv } from '../../test/e2e/support/importActions';

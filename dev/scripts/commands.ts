@@ -17,11 +17,7 @@ export function createPythonCommand(
     name,
     command: `poetry run python -m ${moduleAndArguments}`,
     cwd: path.join(REPOSITORY_ROOT, 'server'),
-    env: {
-      POSE_MODEL_DIRECTORY: path.join(REPOSITORY_ROOT, 'node_modules/@mediapipe/pose'),
-      PYTHONUNBUFFERED: '1',
-      ...environment,
-    },
+    env: { PYTHONUNBUFFERED: '1', ...environment },
   };
 }
 

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { WorkoutSession } from '../../src/domain/types';
-import { buildStrongExport } from '../builders/exports';
+import { buildStrongExport } from '../builders/csvFiles';
 import { buildCustomExercise, buildSet, buildWorkout } from '../builders/rows';
 import type { Account } from './support/Account';
 import type { Device } from './support/Device';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { WeightUnit } from '../../../src/domain/types';
-import { toCsvFile } from '../../builders/exports';
+import { toCsvFile } from '../../builders/csvFiles';
 import { pressButton } from './accountActions';
 import type { Device } from './Device';
 import { t } from './translate';

@@ -1,4 +1,4 @@
-import { STRONG_HEADER } from '../../../../test/builders/exports';
+import { STRONG_HEADER } from '../../../../test/builders/csvFiles';
 import { parseWorkoutCsv } from '../parseWorkoutCsv';
 import type { ParsedFile } from '../types';
 

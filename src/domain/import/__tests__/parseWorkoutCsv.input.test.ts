@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildStrongExport } from '../../../../test/builders/exports';
+import { buildStrongExport } from '../../../../test/builders/csvFiles';
 import { ImportError } from '../ImportError';
 import { parseWorkoutCsv } from '../parseWorkoutCsv';
 import type { ParsedFile, ParseOptions } from '../types';

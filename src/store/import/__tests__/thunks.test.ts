@@ -1,4 +1,4 @@
-import { buildStrongExport, STRONG_HEADER } from '../../../../test/builders/exports';
+import { buildStrongExport, STRONG_HEADER } from '../../../../test/builders/csvFiles';
 import { buildWorkout } from '../../../../test/builders/rows';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { FakeStorage } from '../../../../test/fakes/FakeStorage';
