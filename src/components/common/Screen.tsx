@@ -57,6 +57,7 @@ export function Screen({
           bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
           extraKeyboardSpace={-bottomInset}
           keyboardShouldPersistTaps="handled"
+          tabIndex={0}
           refreshControl={refreshControl}
           style={styles.fill}
           contentContainerStyle={[styles.scrollContent, contentStyle]}

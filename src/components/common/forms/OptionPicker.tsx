@@ -99,7 +99,7 @@ function WheelPicker<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  // Screen readers skip a view whose opacity is 0.
-  transparentPicker: { opacity: 0.01 },
+  // TalkBack skips a view whose opacity is 0.
+  transparentPicker: { opacity: Platform.select({ android: 0.01, default: 0 }) },
   wheelItem: { color: colors.text },
 });

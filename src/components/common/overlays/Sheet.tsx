@@ -56,6 +56,7 @@ export function Sheet({
       <SheetFrame label={title} onClose={onClose} header={header}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          tabIndex={0}
           alwaysBounceVertical={false}
           style={styles.scrollView}
           contentContainerStyle={styles.content}

@@ -34,7 +34,6 @@ export function PersonalFields(): ReactElement {
         label={t('settings.birthYear')}
         isInteger
         maxLength={YEAR_DIGIT_COUNT}
-        autoComplete="birthdate-year"
       />
     </View>
   );
