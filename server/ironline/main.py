@@ -15,7 +15,7 @@ from ironline.oauth.setup import configure_oauth
 from ironline.rate_limits import RateLimiter
 from ironline.realtime.hub import EventHub
 from ironline.request_logging import RequestLoggingMiddleware
-from ironline.routers import load_routers
+from ironline.routers import ROUTERS
 
 
 def create_app(
@@ -58,6 +58,6 @@ def create_app(
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
-    for router in load_routers():
+    for router in ROUTERS:
         app.include_router(router)
     return app
