@@ -31,11 +31,11 @@ def find_free_port() -> int:
 
 
 def build_environment(data_directory: Path) -> dict[str, str]:
-    """Return the variables that keep a dev process's data and broker inside `data_directory`."""
+    """Return the variables that give a process its own data, and a port with no broker."""
     return {
         "DATABASE_URL": f"sqlite:///{data_directory / 'ironline.db'}",
         "MEDIA_DIRECTORY": str(data_directory / "media"),
-        "REDIS_URL": f"unix://{data_directory / 'missing.sock'}",
+        "REDIS_URL": f"redis://{HOST}:{find_free_port()}/0",
     }
 
 

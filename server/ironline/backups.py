@@ -44,6 +44,7 @@ def restore_backup(settings: Settings, backup_directory: Path) -> None:
     """Replace the database and the media files, and start a new sync epoch."""
     database_path = _get_database_path(settings)
     _check_integrity(backup_directory / DATABASE_FILE_NAME)
+    database_path.parent.mkdir(parents=True, exist_ok=True)
     _check_not_in_use(database_path)
 
     # The live path must never hold the old rows under the old epoch, even after an interruption.

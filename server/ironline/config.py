@@ -21,7 +21,8 @@ class Settings(BaseSettings):
 
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
     database_url: str
-    redis_url: str
+    # Celery and the Redis client disagree on the schemes for a Unix socket.
+    redis_url: str = Field(pattern=r"^rediss?://")
     media_directory: Path
     pose_model_directory: Path
     password_hash_rounds: int = Field(default=12, ge=4, le=31)

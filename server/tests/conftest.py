@@ -1,4 +1,5 @@
 import shutil
+import socket
 
 import pytest
 import structlog
@@ -34,10 +35,18 @@ def empty_database_path(tmp_path_factory):
     return path
 
 
+@pytest.fixture(scope="session")
+def refusing_port():
+    """A port that is reserved, but on which nothing listens."""
+    with socket.socket() as reservation:
+        reservation.bind(("127.0.0.1", 0))
+        yield reservation.getsockname()[1]
+
+
 @pytest.fixture
-def settings(tmp_path, empty_database_path):
+def settings(tmp_path, empty_database_path, refusing_port):
     shutil.copy(empty_database_path, tmp_path / "ironline.db")
-    no_broker = {"redis_url": f"unix://{tmp_path / 'missing.sock'}"}
+    no_broker = {"redis_url": f"redis://127.0.0.1:{refusing_port}/0"}
     return Settings(_env_file=None, **build_default_settings(tmp_path) | no_broker)
 
 

@@ -6,21 +6,46 @@ import sys
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from dev.processes import run_api
-from dev.sample_workouts import build_history, build_upsert
-from dev.sync_client import connect_client
+from dev.processes import run_api, run_redis, run_worker
+from dev.sample_workouts import build_upsert, build_workout
+from dev.sync_client import SyncClient, connect_client
 from dev.write_openapi import OPENAPI_PATH
+from ironline.clock import get_utc_now
 
 SCHEMATHESIS_PATH = Path(sys.executable).with_name("schemathesis")
 
 
+def create_resources(client: SyncClient, crew_member: SyncClient) -> dict[str, str]:
+    """Return real ids by parameter name, without which most routes would only answer 404."""
+    for lifter in (client, crew_member):
+        lifter.become_discoverable()
+        lifter.upload_stats()
+    crew = client.create_crew()
+    crew_member.join_crew(crew)
+    workout = build_workout(get_utc_now().date())
+    crew_member.sync([build_upsert("workout", workout)])
+    return {
+        "path.crew_id": crew["id"],
+        "path.job_id": client.request_food_adjustment(),
+        "path.partner_id": crew_member.user_id,
+        "path.workout_id": workout["id"],
+        "body.sessionId": workout["id"],
+        "body.timeZone": "Pacific/Auckland",
+        "body.userId": crew_member.user_id,
+    }
+
+
 def run_schemathesis(data_directory: Path, example_count: int) -> int:
     """Return the exit code."""
-    with run_api(data_directory) as api:
+    with (
+        run_redis(data_directory) as redis_url,
+        run_worker(data_directory, redis_url),
+        run_api(data_directory, REDIS_URL=redis_url) as api,
+    ):
         client = connect_client(api.url)
-        client.become_discoverable()
-        client.sync([build_upsert("workout", workout) for workout in build_history(10)])
-        client.create_crew()
+        parameters = create_resources(client, connect_client(api.url))
+        lines = [f'"{name}" = "{value}"' for name, value in parameters.items()]
+        (data_directory / "schemathesis.toml").write_text("\n".join(["[parameters]", *lines]))
         options = {
             "--url": api.url,
             "--header": f"Authorization: {client.http.headers['Authorization']}",

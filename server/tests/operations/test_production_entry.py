@@ -74,6 +74,13 @@ def test_start_is_refused_without_a_long_secret(environment, monkeypatch, secret
         create_production_app()
 
 
+def test_start_is_refused_with_a_broker_url_that_celery_cannot_use(environment, monkeypatch):
+    monkeypatch.setenv("REDIS_URL", "unix:///run/redis.sock")
+
+    with pytest.raises(ValidationError, match="redis_url"):
+        create_production_app()
+
+
 def test_production_imports_nothing_from_dev_or_tests(environment):
     output = subprocess.check_output(
         [sys.executable, "-c", LIST_IMPORTED_PACKAGES], cwd=SERVER_DIRECTORY, text=True
