@@ -1,3 +1,4 @@
+import { calculateVolumeKg } from '../sets';
 import { normalizeSupersets } from '../supersets';
 import type { WorkoutExercise, WorkoutSession } from '../types';
 import { findUnresolvedField, hasTypedValues, toSetEntry } from './setValues';
@@ -50,6 +51,11 @@ function toWorkoutExercise(exercise: DraftExercise, keepsTypedSets: boolean): Wo
       .filter((set) => set.isCompleted || (keepsTypedSets && isKeepable(set)))
       .flatMap((set) => toSetEntry(set, exercise.isAssisted) ?? []),
   };
+}
+
+export function calculateTickedVolumeKg(draft: WorkoutDraft): number {
+  const exercises = draft.exercises.map((exercise) => toWorkoutExercise(exercise, false));
+  return calculateVolumeKg({ exercises });
 }
 
 /** Returns the workout that `draft` saves. Exercises without a saved set are left out. */

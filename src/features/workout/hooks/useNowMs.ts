@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import { useIsAppActive } from './useIsAppActive';
 
@@ -9,7 +9,7 @@ export function useNowMs(referenceMs: number): number {
   const isAppActive = useIsAppActive();
   const [nowMs, setNowMs] = useState(Date.now);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isAppActive) return;
     let timeout: ReturnType<typeof setTimeout>;
     function updateTime(): void {

@@ -6,7 +6,8 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { useServices } from '../../../services/ServicesContext';
 
-const LONG_PRESS_DELAY_MS = 250;
+/** Long enough that a slow tap elsewhere in the list is not cancelled by the pan. */
+const LONG_PRESS_DELAY_MS = 400;
 /** The pan starts just after the long press, so that it leaves scrolling and swiping back alone. */
 const PAN_DELAY_MS = LONG_PRESS_DELAY_MS + 20;
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { RecordHighlight } from '../../../../components/achievements/RecordHighlight';
 import { AppText } from '../../../../components/common/AppText';
@@ -48,6 +48,8 @@ export function SetInput({ set, field, label, recordKind }: SetInputProps): Reac
   const invalidText = set.invalidText[field];
   // Formatting would drop the separator of `72,` while the user is still typing.
   const showsTypedText = isFocused && value !== null && parseText(typedText) === value;
+  // On Android, a drag that starts on centered input text does not scroll the list.
+  const passesTouchesToPill = Platform.OS === 'android' && !isFocused;
 
   function changeText(text: string): void {
     setTypedText(text);
@@ -65,32 +67,35 @@ export function SetInput({ set, field, label, recordKind }: SetInputProps): Reac
       onPress={() => focusField(address)}
       style={[
         styles.pill,
+        field === 'weight' && styles.wide,
         set.isCompleted && styles.completed,
         isFocused && styles.focused,
         invalidText !== undefined && styles.invalid,
       ]}
     >
       {recordKind && <RecordHighlight kind={recordKind} />}
-      <AppTextInput
-        ref={(input) => registerInput(address, input)}
-        variant="bodyStrong"
-        aria-label={label}
-        inputMode={field === 'weight' ? 'decimal' : 'numeric'}
-        value={invalidText ?? (showsTypedText ? typedText : formatInput(value))}
-        placeholder={formatInput(getFieldValue(set.suggested, field, unit)) || '–'}
-        onChangeText={changeText}
-        onFocus={() => {
-          setIsFocused(true);
-          reportFocus(address);
-        }}
-        onBlur={() => setIsFocused(false)}
-        onSubmitEditing={() => focusNextField(address)}
-        submitBehavior="submit"
-        selectTextOnFocus
-        maxLength={MAX_TEXT_LENGTH}
-        maxFontSizeMultiplier={MAX_PILL_FONT_SCALE}
-        style={styles.input}
-      />
+      <View style={[styles.inputFrame, passesTouchesToPill && styles.untouchable]}>
+        <AppTextInput
+          ref={(input) => registerInput(address, input)}
+          variant="bodyStrong"
+          aria-label={label}
+          inputMode={field === 'weight' ? 'decimal' : 'numeric'}
+          value={invalidText ?? (showsTypedText ? typedText : formatInput(value))}
+          placeholder={formatInput(getFieldValue(set.suggested, field, unit)) || '–'}
+          onChangeText={changeText}
+          onFocus={() => {
+            setIsFocused(true);
+            reportFocus(address);
+          }}
+          onBlur={() => setIsFocused(false)}
+          onSubmitEditing={() => focusNextField(address)}
+          submitBehavior="submit"
+          selectTextOnFocus
+          maxLength={MAX_TEXT_LENGTH}
+          maxFontSizeMultiplier={MAX_PILL_FONT_SCALE}
+          style={styles.input}
+        />
+      </View>
       <AppText
         aria-hidden
         variant="caption"
@@ -117,9 +122,12 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     borderRadius: radii.pill,
   },
+  wide: { flex: 1.2 },
   completed: { borderColor: colors.transparent, backgroundColor: colors.control },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.red },
-  input: { flex: 1, alignSelf: 'stretch', textAlign: 'center', fontVariant: ['tabular-nums'] },
+  inputFrame: { flex: 1, alignSelf: 'stretch' },
+  untouchable: { pointerEvents: 'none' },
+  input: { flex: 1, textAlign: 'center', fontVariant: ['tabular-nums'] },
   unit: { maxWidth: '50%' },
 });

@@ -6,9 +6,8 @@ import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
 import { ProgressBar } from '../../../../components/common/ProgressBar';
 import { colors, spacing } from '../../../../constants/theme';
-import { toWorkoutSession } from '../../../../domain/draft/finish';
+import { calculateTickedVolumeKg } from '../../../../domain/draft/finish';
 import { countCompletedSets, countDraftSets } from '../../../../domain/draft/progress';
-import { calculateVolumeKg } from '../../../../domain/sets';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectUnits } from '../../../../store/rows/selectors';
@@ -23,7 +22,7 @@ export function LiveStats(): ReactElement | null {
     startedAtMs: draft.startedAtMs,
     completedCount: countCompletedSets(draft.exercises),
     totalCount: countDraftSets(draft),
-    volumeKg: calculateVolumeKg(toWorkoutSession(draft, { endedAtMs: 0, keepsTypedSets: false })),
+    volumeKg: calculateTickedVolumeKg(draft),
   }));
   if (!stats) return null;
   const { completedCount, totalCount } = stats;
