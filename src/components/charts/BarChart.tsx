@@ -20,8 +20,6 @@ const BAR_WIDTH_FRACTION = 0.68;
 const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_RADIUS = 4;
 const UNSELECTED_OPACITY = 0.45;
-/** Keeps the ticks of a chart of small counts on whole numbers. */
-const MIN_AXIS_VALUE = 4;
 
 export interface Bar {
   key: string;
@@ -64,10 +62,7 @@ export function BarChart({
   const selectedBar = bars[selectedIndex];
 
   const values = bars.flatMap(({ value, target = 0 }) => [value, target]);
-  const frame = createChartFrame(
-    { width, height },
-    calculateValueTicks([0, MIN_AXIS_VALUE, ...values]),
-  );
+  const frame = createChartFrame({ width, height }, calculateValueTicks([0, ...values]));
   const columnWidth = frame.plotWidth / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_FRACTION);
   const getCenterX = (index: number): number => (index + 0.5) * columnWidth;

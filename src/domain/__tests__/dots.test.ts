@@ -1,4 +1,4 @@
-import { calculateDots, calculateTierProgress, getDotsTier } from '../dots';
+import { calculateDots, calculateTierProgress, getDotsTier, listNearbyTiers } from '../dots';
 
 describe('calculateDots', () => {
   test('a 580 kg total of an 83 kg man scores 391.6', () => {
@@ -51,4 +51,8 @@ describe('calculateTierProgress', () => {
   test('World Class has no next tier', () => {
     expect(calculateTierProgress(530, 800)).toBeNull();
   });
+});
+
+test('listNearbyTiers gives the tiers that the scores cross or approach', () => {
+  expect(listNearbyTiers([290, 370], 15)).toEqual(['intermediate', 'advanced']);
 });

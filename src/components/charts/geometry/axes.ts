@@ -4,7 +4,8 @@ const MAX_VALUE_INTERVAL_COUNT = 5;
 const VALUE_STEP_FACTORS = [1, 2, 5, 10, 20];
 /** The smallest span of the value axis, so that identical values and noise draw as a flat line. */
 const MIN_SPAN_FRACTION = 0.03;
-const MIN_SPAN = 2;
+/** Also keeps every tick a whole number. */
+const MIN_SPAN = 3;
 const MAX_DAY_SPAN_FOR_DAY_TICKS = 75;
 const DAY_STEPS = [1, 2, 3, 7, 14, 21, 28];
 const MONTH_STEPS = [1, 2, 3, 4, 6, 12, 24, 36, 60, 120];
@@ -23,7 +24,8 @@ export function calculateValueDomain(values: readonly number[]): [number, number
   const min = values.reduce((lowest, value) => Math.min(lowest, value));
   const max = values.reduce((highest, value) => Math.max(highest, value));
   const padding = Math.max(0, Math.max(MIN_SPAN, max * MIN_SPAN_FRACTION) - (max - min)) / 2;
-  return [Math.max(0, min - padding), max + padding];
+  const low = Math.max(0, min - padding);
+  return [low, Math.max(max + padding, low + MIN_SPAN)];
 }
 
 /** Returns round, ascending ticks whose first and last enclose `values`. */

@@ -4,6 +4,7 @@ import { Figure } from '../../../components/common/Figure';
 import { ListRow } from '../../../components/common/ListRow';
 import { colors } from '../../../constants/theme';
 import type { WorkoutRecord } from '../../../domain/records/workoutRecords';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useStatFormatters } from '../hooks/useStatFormatters';
 
 export const RECORD_APPEARANCES = {
@@ -19,11 +20,12 @@ interface RecordRowProps {
 
 export function RecordRow({ record, title, onPress }: RecordRowProps): ReactElement {
   const { unitLabel, formatFigure, formatSet, formatDay } = useStatFormatters();
+  const isNarrow = useIsNarrow();
   return (
     <ListRow
       title={title}
       subtitle={`${formatSet(record.set)} · ${formatDay(record.date)}`}
-      {...RECORD_APPEARANCES[record.kind]}
+      {...(isNarrow ? {} : RECORD_APPEARANCES[record.kind])}
       trailing={
         record.kind === 'personal' &&
         record.e1rmKg !== null && <Figure value={formatFigure(record.e1rmKg)} unit={unitLabel} />

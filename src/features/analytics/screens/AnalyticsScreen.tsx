@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -34,6 +34,7 @@ export function AnalyticsScreen({
 }: BottomTabScreenProps<TabRoutes, 'Analytics'>): ReactElement {
   const { t } = useTranslation();
   const rootNavigation = useNavigation();
+  const scrollViewRef = useRef<ScrollView>(null);
   const segment = route.params?.segment ?? 'power';
   const Segment = COMPONENTS_BY_SEGMENT[segment];
   const header = (
@@ -61,8 +62,8 @@ export function AnalyticsScreen({
   // Each segment has its own scroll view, so that it opens at the top.
   return (
     <Screen header={header} isScrollable={false}>
-      <ScrollView key={segment} contentContainerStyle={styles.content}>
-        <Segment />
+      <ScrollView ref={scrollViewRef} key={segment} contentContainerStyle={styles.content}>
+        <Segment scrollToTop={() => scrollViewRef.current?.scrollTo({ y: 0 })} />
       </ScrollView>
     </Screen>
   );

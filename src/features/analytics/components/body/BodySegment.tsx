@@ -16,7 +16,6 @@ import {
   selectWeightTrend,
 } from '../../../../store/stats/bodySelectors';
 import { useStatFormatters } from '../../hooks/useStatFormatters';
-import { ImportButton } from '../ImportButton';
 import { BodyMeasureCard } from './BodyMeasureCard';
 
 export function BodySegment(): ReactElement {
@@ -46,9 +45,7 @@ export function BodySegment(): ReactElement {
           t('analytics.body.weightRate', { weight: formatWithUnit(formatSigned(rate), unit) })
         }
         placeholder={
-          <ChartPlaceholder message={t('analytics.body.missingWeight')} action={addAction}>
-            <ImportButton />
-          </ChartPlaceholder>
+          <ChartPlaceholder message={t('analytics.body.missingWeight')} action={addAction} />
         }
         testID="weight-chart"
       />

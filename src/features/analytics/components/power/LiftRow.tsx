@@ -8,6 +8,7 @@ import { Touchable } from '../../../../components/common/Touchable';
 import { colors, controlSizes, radii, spacing } from '../../../../constants/theme';
 import { POWER_GROUP_BY_LIFT, type LiftPower } from '../../../../domain/stats/power';
 import { POWER_COLORS } from '../../chartSeries';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useStatFormatters } from '../../hooks/useStatFormatters';
 import { useTrendNotes } from '../../hooks/useTrendNotes';
 import { TrendBadge } from '../TrendBadge';
@@ -25,6 +26,7 @@ export function LiftRow({ power, isSelected, onPress }: LiftRowProps): ReactElem
   const { unitLabel, formatFigure } = useStatFormatters();
   const { lift, points, trend } = power;
   const { notes, isStale } = useTrendNotes(points, trend);
+  const isNarrow = useIsNarrow();
   const lastPoint = points.at(-1);
   return (
     <Touchable
@@ -43,11 +45,13 @@ export function LiftRow({ power, isSelected, onPress }: LiftRowProps): ReactElem
               : t('analytics.power.notLogged')}
           </AppText>
         </View>
-        <Sparkline
-          values={points.slice(-SPARKLINE_POINT_COUNT).map((point) => point.smoothedValue)}
-          color={POWER_COLORS[POWER_GROUP_BY_LIFT[lift]]}
-          width={52}
-        />
+        {!isNarrow && (
+          <Sparkline
+            values={points.slice(-SPARKLINE_POINT_COUNT).map((point) => point.smoothedValue)}
+            color={POWER_COLORS[POWER_GROUP_BY_LIFT[lift]]}
+            width={52}
+          />
+        )}
         {trend && (
           <View style={styles.badge}>
             <TrendBadge direction={trend.direction} isStale={isStale} />

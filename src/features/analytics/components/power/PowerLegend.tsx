@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/common/AppText';
 import { Figure } from '../../../../components/common/Figure';
 import { colors, radii, spacing } from '../../../../constants/theme';
 import type { GroupPower } from '../../../../domain/stats/power';
 import { POWER_COLORS } from '../../chartSeries';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useStatFormatters } from '../../hooks/useStatFormatters';
-
-/** The narrowest window, at the default text size, in which three large figures fit side by side. */
-const MIN_WIDTH_FOR_LARGE_FIGURES = 375;
 
 export function PowerLegend({ groupPowers }: { groupPowers: readonly GroupPower[] }): ReactElement {
   const { t } = useTranslation();
   const { unitLabel, formatFigure } = useStatFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const variant = width / fontScale < MIN_WIDTH_FOR_LARGE_FIGURES ? 'subheading' : 'heading';
+  const variant = useIsNarrow() ? 'subheading' : 'heading';
   return (
     <View style={styles.legend}>
       {groupPowers.map(({ group, points }) => {

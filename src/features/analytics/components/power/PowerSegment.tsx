@@ -9,10 +9,21 @@ import { Caption } from '../Caption';
 import { LiftRow } from './LiftRow';
 import { PowerCard } from './PowerCard';
 
-export function PowerSegment(): ReactElement {
+interface PowerSegmentProps {
+  /** Brings the chart into view after a lift is selected in the list below it. */
+  scrollToTop?: () => void;
+}
+
+export function PowerSegment({ scrollToTop }: PowerSegmentProps): ReactElement {
   const { t } = useTranslation();
   const liftPowers = useAppSelector(selectLiftPower);
   const [selectedLift, setSelectedLift] = useState<TrackedLift | null>(null);
+
+  function toggleLift(lift: TrackedLift): void {
+    setSelectedLift(lift === selectedLift ? null : lift);
+    scrollToTop?.();
+  }
+
   return (
     <>
       <PowerCard
@@ -25,7 +36,7 @@ export function PowerSegment(): ReactElement {
             key={power.lift}
             power={power}
             isSelected={power.lift === selectedLift}
-            onPress={() => setSelectedLift(power.lift === selectedLift ? null : power.lift)}
+            onPress={() => toggleLift(power.lift)}
           />
         ))}
       </ListCard>

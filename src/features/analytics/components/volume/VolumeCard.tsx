@@ -43,6 +43,7 @@ export function VolumeCard(): ReactElement {
   const ranged = useRangedSeries(allSeries, '3m');
 
   const volumes = ranged.series.flatMap((series) => series.points.map(({ value }) => value));
+  const totalVolume = volumes.reduce((sum, volume) => sum + volume, 0);
   const formatVolume = (volume: number): string => formatWithUnit(formatNumber(volume, 0), unit);
   return (
     <>
@@ -56,11 +57,12 @@ export function VolumeCard(): ReactElement {
           ranged={ranged}
           unitLabel={unitLabel}
           formatValue={formatVolume}
+          notes={[t('analytics.volume.total', { weight: formatVolume(totalVolume) })]}
           placeholder={<WorkoutsPlaceholder message={t('analytics.volume.missing')} />}
           testID="volume-chart"
         />
       </Card>
-      {ranged.hasEnoughData && (
+      {ranged.isDrawable && (
         <StatStrip
           stats={[
             { label: t('analytics.stats.workouts'), value: formatNumber(volumes.length) },
@@ -69,11 +71,8 @@ export function VolumeCard(): ReactElement {
               value: formatNumber(Math.max(0, ...volumes), 0),
             },
             {
-              label: t('analytics.volume.total', { unit: unitLabel }),
-              value: formatNumber(
-                volumes.reduce((sum, volume) => sum + volume, 0),
-                0,
-              ),
+              label: t('analytics.volume.latest', { unit: unitLabel }),
+              value: formatNumber(volumes.at(-1) ?? 0, 0),
             },
           ]}
         />
