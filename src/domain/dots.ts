@@ -35,13 +35,13 @@ export const MIN_SCORE_BY_TIER: Record<DotsTier, number> = {
   world_class: 530,
 };
 
-export interface DotsInput {
+interface DotsInput {
   sex: Sex;
   bodyweightKg: number;
   totalKg: number;
 }
 
-export interface TierProgress {
+interface TierProgress {
   nextTier: DotsTier;
   missingPoints: number;
   /** How much the total must rise at the same bodyweight. */

@@ -8,7 +8,7 @@ export const DEFAULT_WEEKLY_DAY_COUNT = 2;
 type DatedRows = readonly { date: LocalDate }[];
 
 /** `atRisk` means that every remaining day is needed; `outOfReach`, that they do not suffice. */
-export type WeekStatus = 'met' | 'onTrack' | 'atRisk' | 'outOfReach';
+type WeekStatus = 'met' | 'onTrack' | 'atRisk' | 'outOfReach';
 
 export interface WeekProgress {
   /** Monday to Sunday. */

@@ -7,7 +7,7 @@ const E1RM_TOLERANCE_KG = 0.0001;
 export type RecordSet = Pick<SetEntry, 'reps' | 'weightKg' | 'assistanceKg' | 'isWarmup'>;
 
 /** Locates a workout, saved or in progress, in the history's order. */
-export type WorkoutPosition = Pick<WorkoutSession, 'id' | 'date' | 'startedAtMs'>;
+type WorkoutPosition = Pick<WorkoutSession, 'id' | 'date' | 'startedAtMs'>;
 
 /** The best results of one exercise's working sets. */
 export interface ExerciseBests {

@@ -5,7 +5,7 @@ import { getNetLoadKg, isHigherE1rm, type ExerciseBests, type RecordSet } from '
 export type RecordKind = 'personal' | 'rep';
 
 /** The index of the set that holds each kind of record, or null. */
-export type RecordSetIndexes = Record<RecordKind, number | null>;
+type RecordSetIndexes = Record<RecordKind, number | null>;
 
 function isPersonalRecord(bests: ExerciseBests, set: RecordSet): boolean {
   return !set.isWarmup && isHigherE1rm(calculateE1rmKg(set), bests.e1rmKg);

@@ -3,11 +3,11 @@ import type { BodyEntry, LocalDate } from '../types';
 import { fitLine, type SeriesPoint } from './series';
 import { sliceWindow } from './windows';
 
-export const RATE_WINDOW_DAY_COUNT = 28;
-export const MIN_RATE_ENTRY_COUNT = 3;
+const RATE_WINDOW_DAY_COUNT = 28;
+const MIN_RATE_ENTRY_COUNT = 3;
 const FORECAST_DAY_COUNT = 28;
 
-export type BodyMeasure = 'weightKg' | 'bodyFatPct';
+type BodyMeasure = 'weightKg' | 'bodyFatPct';
 
 export interface BodyTrend {
   /** Kilograms or percentage points per week. */

@@ -4,12 +4,12 @@ import type { BodyEntry, LocalDate, Sex, WorkoutSession } from '../types';
 import { collectLiftSeries, type E1rmPoint, type ExercisesById, type LiftSeries } from './lifts';
 import { countRowsThrough, sliceWindow } from './windows';
 
-export const DOTS_LIFT_WINDOW_DAY_COUNT = 90;
-export const DOTS_BODY_WINDOW_DAY_COUNT = 30;
+const DOTS_LIFT_WINDOW_DAY_COUNT = 90;
+const DOTS_BODY_WINDOW_DAY_COUNT = 30;
 const RECENT_WEEK_COUNT = 12;
 
 export const DOTS_LIFTS = ['squat', 'bench', 'deadlift'] as const;
-export type DotsLift = (typeof DOTS_LIFTS)[number];
+type DotsLift = (typeof DOTS_LIFTS)[number];
 
 /** Everything that DOTS derives from. Both lists are oldest first. */
 export interface DotsSource {
@@ -20,7 +20,7 @@ export interface DotsSource {
 }
 
 /** What counts towards DOTS on one date. Null marks what is missing. */
-export type DotsComponents = Record<DotsLift, E1rmPoint | null> & { bodyEntry: BodyEntry | null };
+type DotsComponents = Record<DotsLift, E1rmPoint | null> & { bodyEntry: BodyEntry | null };
 
 export interface DotsSnapshot {
   date: LocalDate;

@@ -16,7 +16,7 @@ export interface RepBest {
 }
 
 /** The working set with the most reps on one date. `value` is its reps. */
-export interface RepsPoint extends SeriesPoint {
+interface RepsPoint extends SeriesPoint {
   set: SetEntry;
 }
 

@@ -5,7 +5,7 @@ import { calculateMean } from './series';
 
 const FREQUENCY_WEEK_COUNT = 8;
 
-export interface TrainingWeek {
+interface TrainingWeek {
   weekStart: LocalDate;
   /** `weekStart` as toDayNumber returns it. */
   dayNumber: number;

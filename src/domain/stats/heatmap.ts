@@ -4,7 +4,7 @@ import type { LocalDate, WorkoutSession } from '../types';
 import { sliceWindow } from './windows';
 
 export const HEATMAP_WEEK_COUNT = 26;
-export const HEATMAP_LEVEL_COUNT = 4;
+const HEATMAP_LEVEL_COUNT = 4;
 
 export interface HeatmapDay {
   date: LocalDate;

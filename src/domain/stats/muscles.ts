@@ -3,7 +3,7 @@ import type { ExercisesById } from './lifts';
 import { calculateMean } from './series';
 import { sliceWindow } from './windows';
 
-export const MUSCLE_WINDOW_DAY_COUNT = 90;
+const MUSCLE_WINDOW_DAY_COUNT = 90;
 
 export type Confidence = 'low' | 'medium' | 'high';
 
@@ -25,7 +25,7 @@ export interface MuscleScore extends SampleSize {
 }
 
 /** The further exercises and sets that reach `nextConfidence`. */
-export interface ConfidenceGap extends SampleSize {
+interface ConfidenceGap extends SampleSize {
   nextConfidence: 'medium' | 'high';
 }
 

@@ -8,7 +8,7 @@ export const TREND_POINT_COUNT = 6;
 const PLATEAU_LIMIT_PCT_PER_WEEK = 0.5;
 const STALE_AFTER_DAY_COUNT = 28;
 
-export const POWER_GROUPS = ['pull', 'push', 'legs'] as const;
+const POWER_GROUPS = ['pull', 'push', 'legs'] as const;
 export type PowerGroup = (typeof POWER_GROUPS)[number];
 
 export const POWER_GROUP_BY_LIFT: Record<TrackedLift, PowerGroup> = {

@@ -9,7 +9,7 @@ export interface SeriesPoint {
   value: number;
 }
 
-export interface FittedLine {
+interface FittedLine {
   slopePerDay: number;
   meanDayNumber: number;
   meanValue: number;

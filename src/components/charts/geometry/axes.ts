@@ -14,7 +14,7 @@ const MAX_DAY_SPAN_WITHOUT_YEAR = 400;
 
 export type TimeTickUnit = 'day' | 'month' | 'monthAndYear' | 'year';
 
-export interface TimeTicks {
+interface TimeTicks {
   unit: TimeTickUnit;
   dayNumbers: number[];
 }
