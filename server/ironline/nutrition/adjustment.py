@@ -17,6 +17,7 @@ WINDOW_DAY_COUNT = 28
 REQUIRED_DAY_COUNT = 14
 MIN_COMPLETE_DAY_SHARE = 0.5
 MAX_CHANGE_SHARE = 0.1
+# The constants below equal those of the app's src/domain/food/targets.ts.
 TRAINING_DAY_INCREASE = 0.15
 # The daily surplus that changes bodyweight by 1 kg a week.
 KCAL_PER_WEEKLY_KG = 1100

@@ -1,5 +1,6 @@
 import type { FoodGoal, FoodSettings, Sex } from '../types';
 
+// The adjustment job inverts these rules: change server/ironline/nutrition/adjustment.py with them.
 export const TRAINING_DAY_INCREASE = 0.15;
 export const PROTEIN_G_PER_KG = 1.8;
 export const WEEKLY_RATE_KG_BY_GOAL: Record<FoodGoal, number> = {
