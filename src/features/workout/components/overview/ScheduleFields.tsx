@@ -8,7 +8,9 @@ import { FieldFrame, fieldStyles } from '../../../../components/common/forms/Fie
 import { FormNumberField } from '../../../../components/common/forms/FormNumberField';
 import { Icon } from '../../../../components/common/Icon';
 import { colors, spacing } from '../../../../constants/theme';
+import { isFutureDate } from '../../../../domain/dates';
 import { setStart } from '../../../../domain/draft/schedule';
+import type { LocalDate } from '../../../../domain/types';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { useLanguage } from '../../../../i18n/useLanguage';
 import { useServices } from '../../../../services/ServicesContext';
@@ -28,13 +30,17 @@ export function ScheduleFields(): ReactElement | null {
   if (!start) return null;
   const startTime = new Date(start.startedAtMs);
 
+  function changeDate(date: LocalDate): void {
+    if (!isFutureDate(date, today)) editDraft((draft) => setStart(draft, date, startTime));
+  }
+
   return (
     <>
       <DateField
         label={t('common.date')}
         value={start.date}
         maximumDate={today}
-        onChange={(date) => editDraft((draft) => setStart(draft, date, startTime))}
+        onChange={changeDate}
         DateTimePicker={DateTimePicker}
       />
       <View style={styles.row}>
