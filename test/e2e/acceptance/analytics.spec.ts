@@ -49,7 +49,7 @@ test('acceptance check 4: four weekly entries give −0.5 kg/week and a dashed f
   await addWeighIn(page, '79.0', getDateDaysAgo(7));
   await addWeighIn(page, '78.5');
 
-  const weightCard = page.getByTestId('weight-chart').locator('..');
+  const weightCard = page.getByTestId('weight-chart-card');
   await expect(weightCard).toContainText('−0.5 kg/week');
   await expect(weightCard).toContainText('At this rate: 76.5 kg');
   await expect(page.getByTestId('chart-forecast').locator('path[stroke-dasharray]')).toBeVisible();

@@ -63,7 +63,7 @@ export function BodyMeasureCard({
       })
     : t('analytics.body.missingRate');
   return (
-    <Card>
+    <Card testID={`${chartProps.testID}-card`}>
       <Headline
         label={lastPoint ? `${name} · ${formatDay(lastPoint.date)}` : name}
         value={lastPoint ? formatFixed(lastPoint.value * displayFactor) : null}
