@@ -27,6 +27,7 @@ class Encoding:
     pixel_format: str = "yuv420p"
     rotation_degrees: int = 0
     """What a player must turn the stored frames by, counterclockwise."""
+    bit_rate: int | None = None
 
 
 DEFAULT_ENCODING = Encoding()
@@ -41,6 +42,8 @@ def write_video(
         assert isinstance(stream, av.VideoStream)
         stream.cctx.pix_fmt = encoding.pixel_format
         stream.cctx.time_base = TIME_BASE
+        if encoding.bit_rate:
+            stream.cctx.bit_rate = encoding.bit_rate
         stream.set_display_rotation(encoding.rotation_degrees)
         for index, frame in enumerate(frames):
             image = frame.image.rotate(-encoding.rotation_degrees, expand=True)

@@ -56,6 +56,7 @@ def apply_rule(
         rep_number: rule.calculate_excess(measurement)
         for rep_number, measurement in measurements.items()
         if is_visible[measurement.index]
+        and track.is_continuous(reps[rep_number - 1].lifting.indices)
     }
     if rep_numbers := [rep_number for rep_number, excess in excesses.items() if excess > 0]:
         worst_number = max(rep_numbers, key=excesses.__getitem__)

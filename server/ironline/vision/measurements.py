@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from statistics import fmean
 
 import numpy as np
 from numpy.lib.stride_tricks import sliding_window_view
@@ -64,7 +65,9 @@ def measure_thigh_elevation(context: RepContext) -> Measurement:
 def measure_lean_increase(context: RepContext) -> Measurement:
     """Degrees by which the trunk tips forward after leaving the bottom."""
     leans = measure_trunk_leans(context.track)
-    increases = leans - leans[context.rep.lifting.start_index]
+    start_index = context.rep.lifting.start_index
+    # The first pose of a video is often misplaced, so the start is the larger of two samples.
+    increases = leans - leans[start_index : start_index + 2].max()
     return find_maximum(increases, context.ascent_indices, SUSTAINED_SAMPLE_COUNT)
 
 
@@ -126,7 +129,7 @@ def measure_travel_share(context: RepContext) -> Measurement | None:
     if rep.number <= REFERENCE_REP_COUNT or rep.lifting.is_cut_off:
         return None
     reference_reps = context.all_reps[:REFERENCE_REP_COUNT]
-    reference_travel = min(reference.lifting.travel for reference in reference_reps)
+    reference_travel = fmean(reference.lifting.travel for reference in reference_reps)
     return Measurement(rep.lifting.travel / reference_travel, rep.lifting.start_index)
 
 

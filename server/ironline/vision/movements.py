@@ -12,6 +12,7 @@ from ironline.vision.track import PoseTrack
 
 # In torso lengths.
 MAX_HIP_DRIFT = 1.0
+MIN_STANDING_HIP_HEIGHT = 0.35
 MAX_DEADLIFT_START_HAND_HEIGHT = 0.35
 # In arm lengths above the shoulders.
 MIN_PRESS_HAND_HEIGHT = 0.5
@@ -19,9 +20,12 @@ RACK_POSITION_HAND_HEIGHT = -0.25
 MAX_ROW_HAND_HEIGHT = -0.1
 # In arm lengths above the knees; a standing person has about 1.7.
 MAX_LYING_SHOULDER_HEIGHT = 1.3
+# Without a unit.
 MIN_LEG_EXTENSION_SHARE = 0.3
 MAX_SIZE_FACTOR = 1.6
 MAX_SHRINK_FACTOR = 1.3
+MIN_FORESHORTENING_FACTOR = 0.4
+
 MIN_ROW_LEAN_DEGREES = 15
 
 
@@ -35,6 +39,7 @@ class Movement:
     starts_with_lowering: bool = False
     includes_walking: bool = False
     """Whether the heights are image positions, which also change as the lifter walks."""
+    starts_from_floor: bool = False
 
 
 def measure_trunk_heights(track: PoseTrack) -> FloatArray:
@@ -62,20 +67,26 @@ def is_standing_up(track: PoseTrack, phase: Phase) -> bool:
     ends = [phase.start_index, phase.end_index]
     extension = np.diff(track.measure_height(Joint.SHOULDER, Joint.KNEE)[ends])[0]
     hip_drift = np.ptp(track.measure_position(Joint.HIP, 0)[phase.indices])
-    start_size, end_size = track.measure_length(Joint.SHOULDER, Joint.HIP)[ends]
+    end_size = track.measure_length(Joint.SHOULDER, Joint.HIP)[phase.end_index]
     return bool(
         extension / track.torso_length >= MIN_LEG_EXTENSION_SHARE * phase.travel
         and hip_drift / track.torso_length <= MAX_HIP_DRIFT
         and 1 / MAX_SIZE_FACTOR <= end_size / track.torso_length <= MAX_SIZE_FACTOR
-        and start_size <= MAX_SHRINK_FACTOR * end_size
     )
 
 
 def is_squat(track: PoseTrack, phase: Phase) -> bool:
-    hip_rise = -np.diff(track.measure_position(Joint.HIP, 1)[[phase.start_index, phase.end_index]])
-    # Bending over moves the shoulders and leaves the hips where they are.
-    has_hip_rise = hip_rise[0] / track.torso_length >= phase.travel / 2
-    return bool(has_hip_rise) and is_standing_up(track, phase)
+    ends = [phase.start_index, phase.end_index]
+    start_y, end_y = track.measure_position(Joint.HIP, 1)[ends] / track.torso_length
+    start_size, end_size = track.measure_length(Joint.SHOULDER, Joint.HIP)[ends]
+    end_hip_height = track.measure_height(Joint.HIP, Joint.KNEE)[phase.end_index]
+    return is_standing_up(track, phase) and bool(
+        # Bending over moves the shoulders and leaves the hips where they are.
+        start_y - end_y >= phase.travel / 2
+        # Walking away from the camera also rises in the image, but the body shrinks.
+        and MIN_FORESHORTENING_FACTOR * end_size <= start_size <= MAX_SHRINK_FACTOR * end_size
+        and end_hip_height / track.torso_length >= MIN_STANDING_HIP_HEIGHT
+    )
 
 
 def is_deadlift(track: PoseTrack, phase: Phase) -> bool:
@@ -121,6 +132,7 @@ MOVEMENTS = {
         min_travel=0.35,
         is_rep=is_deadlift,
         tracked_joints=(Joint.HIP,),
+        starts_from_floor=True,
         includes_walking=True,
     ),
     TrackedLift.BENCH: Movement(

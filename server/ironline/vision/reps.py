@@ -1,5 +1,6 @@
 """Rep counting. A rep is one completed lifting phase."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
@@ -7,13 +8,15 @@ import numpy as np
 from ironline.vision.movements import Movement
 from ironline.vision.phases import Phase, find_phases
 from ironline.vision.pose import FloatArray
-from ironline.vision.track import PoseTrack
+from ironline.vision.track import SAMPLES_PER_SECOND, PoseTrack
 
 MIN_LIFTING_SECONDS = 0.2
-MIN_VISIBLE_SHARE = 0.6
+MIN_VISIBLE_SHARE = 0.4
+MIN_LAST_REP_DURATION_SHARE = 0.65
+MAX_LOCKOUT_HOLD_SECONDS = 2.5
 # Shares of the set's typical travel.
 MIN_TRAVEL_SHARE = 0.35
-MIN_CUT_OFF_TRAVEL_SHARE = 0.65
+MIN_CUT_OFF_TRAVEL_SHARE = 0.6
 MAX_LOWERING_TRAVEL_SHARE = 1.4
 
 
@@ -51,6 +54,20 @@ def is_matching_lowering(track: PoseTrack, lowering: Phase, lifting: Phase) -> b
     return is_similar and not lowering.is_cut_off and track.is_continuous(lowering.indices)
 
 
+def is_last_rep_empty_handed(reps: Sequence[Rep]) -> bool:
+    """Standing up after the set looks like a deadlift, and no landmark shows the bar.
+
+    It differs in that no lowering follows, and it is quick or the lifter stays up for long.
+    """
+    if len(reps) < 2 or reps[-1].lowering:
+        return False
+    *earlier_reps, last_rep = reps
+    fastest_seconds = min(rep.lifting.duration_seconds for rep in earlier_reps)
+    hold_seconds = (last_rep.top_indices.stop - last_rep.top_indices.start) / SAMPLES_PER_SECOND
+    is_quick = last_rep.lifting.duration_seconds < MIN_LAST_REP_DURATION_SHARE * fastest_seconds
+    return is_quick or hold_seconds > MAX_LOCKOUT_HOLD_SECONDS
+
+
 def find_reps(track: PoseTrack, movement: Movement) -> list[Rep]:
     heights = movement.measure_heights(track)
     typical_travel = measure_typical_travel(track, movement, heights)
@@ -79,4 +96,6 @@ def find_reps(track: PoseTrack, movement: Movement) -> list[Rep]:
                 ),
             )
         )
+    if movement.starts_from_floor and is_last_rep_empty_handed(reps):
+        return reps[:-1]
     return reps

@@ -20,9 +20,8 @@ TimedPose = tuple[float, Pose]
 
 
 def apply_median_filter(values: FloatArray) -> FloatArray:
-    """Removes one-sample outliers along the first axis."""
-    padded = np.concatenate([values[:1], values, values[-1:]])
-    filtered: FloatArray = np.median(sliding_window_view(padded, 3, axis=0), axis=-1)
+    """Removes one-sample outliers."""
+    filtered: FloatArray = np.median(sliding_window_view(np.pad(values, 1, "edge"), 3), axis=1)
     return filtered
 
 

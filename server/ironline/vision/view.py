@@ -14,7 +14,7 @@ from ironline.vision.track import PoseTrack
 MAX_SIDE_SHOULDER_WIDTH = 0.35
 MAX_FRONT_YAW_DEGREES = 20
 # The change of the torso's length from one sample to the next, in body sizes.
-MAX_TORSO_JITTER = 0.1
+MAX_TORSO_JITTER = 0.08
 JITTER_PERCENTILE = 75
 
 

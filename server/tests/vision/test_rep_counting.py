@@ -110,3 +110,15 @@ def test_jumping_skeleton_is_unreliable_and_gets_no_fix():
     analysis = analyze_poses(poses, SQUAT)
 
     assert (analysis.unclear_reason, analysis.fixes) == ("unreliable_tracking", [])
+
+
+def test_standing_up_after_a_deadlift_set_is_not_a_rep():
+    keyframes = [*build_reps(DEADLIFT_BOTTOM, [DEADLIFT_TOP] * 2), (1, Posture()), (4, Posture())]
+
+    assert analyze_set(TrackedLift.DEADLIFT, keyframes).rep_count == 2
+
+
+def test_deadlift_video_that_ends_at_lockout_counts_that_rep():
+    keyframes = [*build_reps(DEADLIFT_BOTTOM, [DEADLIFT_TOP] * 2), (1, Posture()), (1, Posture())]
+
+    assert analyze_set(TrackedLift.DEADLIFT, keyframes).rep_count == 3

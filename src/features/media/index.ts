@@ -2,7 +2,6 @@ export { CameraPermissionSheet } from './components/CameraPermissionSheet';
 export { DeleteButton } from './components/DeleteButton';
 export { IconLine } from './components/IconLine';
 export { ImageLabel } from './components/ImageLabel';
-export { QueryContent } from './components/QueryContent';
 export { RecordJobStatus } from './components/RecordJobStatus';
 export { ServerImage } from './components/ServerImage';
 export { UploadStatus } from './components/UploadStatus';

@@ -47,8 +47,8 @@ export const PLACEMENT_FIGURES: Record<Placement, Figure> = {
     plate: [133, 96],
   },
   overhead_press: {
-    head: [128, 53],
-    limbs: [[[117, 28], [115, 46], [118, 63], [118, 91], [121, 110], [118, 128]]],
-    plate: [117, 27],
+    head: [110, 49],
+    limbs: [[[130, 35], [131, 56], [113, 63], [114, 92], [118, 110], [114, 128]]],
+    plate: [130, 33],
   },
 };

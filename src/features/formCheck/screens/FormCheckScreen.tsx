@@ -6,7 +6,8 @@ import { Button } from '../../../components/common/Button';
 import { Screen } from '../../../components/common/Screen';
 import { StackHeader } from '../../../components/common/StackHeader';
 import type { ScreenProps } from '../../../navigation/routes';
-import { DeleteButton, QueryContent } from '../../media';
+import { DeleteButton } from '../../media';
+import { QueryContent } from '../../remoteData';
 import { FormCheckDetails } from '../components/FormCheckDetails';
 
 const SKELETON_HEIGHTS = [280, 72, 112];
@@ -41,7 +42,7 @@ export function FormCheckScreen({ navigation, route }: ScreenProps<'FormCheck'>)
 
   return (
     <Screen header={header} footer={footer}>
-      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS} isInline>
         {(data) => <FormCheckDetails formCheck={data} />}
       </QueryContent>
     </Screen>

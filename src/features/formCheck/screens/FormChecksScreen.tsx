@@ -12,7 +12,7 @@ import { spacing } from '../../../constants/theme';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsOnline } from '../../../store/sync/selectors';
-import { QueryContent } from '../../media';
+import { QueryContent } from '../../remoteData';
 import { FormCheckRow } from '../components/FormCheckRow';
 
 const SKELETON_HEIGHTS = [108, 108, 108];
@@ -33,7 +33,7 @@ export function FormChecksScreen({ navigation }: ScreenProps<'FormChecks'>): Rea
       footer={isOnline && latest && <Button {...newAction} icon="video-outline" />}
       isScrollable={false}
     >
-      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS} skeletonInset={spacing.lg}>
+      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
         {(formChecks) =>
           formChecks.length === 0 ? (
             <EmptyState

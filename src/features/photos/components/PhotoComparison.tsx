@@ -45,9 +45,11 @@ export function PhotoComparison({ photos }: { photos: PhotoView[] }): ReactEleme
       <ComparisonStats beforeDate={before.date} afterDate={after.date} />
       <SectionHeader title={t(CHOICE_TITLE_KEYS[activeSide])} />
       <FlatList
+        key={activeSide}
         horizontal
         role="radiogroup"
-        data={photos}
+        // Each side's usual choice comes first: the oldest for before, the newest for after.
+        data={activeSide === 'before' ? [...photos].reverse() : photos}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <PhotoTile

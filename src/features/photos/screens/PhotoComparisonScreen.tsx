@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useListPhotosQuery } from '../../../api/api.generated';
 import { Screen } from '../../../components/common/Screen';
 import { StackHeader } from '../../../components/common/StackHeader';
-import { QueryContent } from '../../media';
+import { QueryContent } from '../../remoteData';
 import { PhotoComparison } from '../components/PhotoComparison';
 
 const SKELETON_HEIGHTS = [320, 72, 120];
@@ -14,7 +14,7 @@ export function PhotoComparisonScreen(): ReactElement {
   const query = useListPhotosQuery();
   return (
     <Screen header={<StackHeader title={t('photos.compare.title')} />}>
-      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS} isInline>
         {(photos) => <PhotoComparison photos={photos} />}
       </QueryContent>
     </Screen>

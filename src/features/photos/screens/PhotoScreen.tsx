@@ -8,7 +8,8 @@ import { StackHeader } from '../../../components/common/StackHeader';
 import { radii } from '../../../constants/theme';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { ScreenProps } from '../../../navigation/routes';
-import { DeleteButton, QueryContent, RecordJobStatus, ServerImage } from '../../media';
+import { DeleteButton, RecordJobStatus, ServerImage } from '../../media';
+import { QueryContent } from '../../remoteData';
 import { FutureYouCard } from '../components/FutureYouCard';
 import { PhotoNotes } from '../components/PhotoNotes';
 
@@ -37,7 +38,7 @@ export function PhotoScreen({ route }: ScreenProps<'Photo'>): ReactElement {
 
   return (
     <Screen header={header}>
-      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS} isInline>
         {({ date, imageUrl, job, result }) => (
           <>
             <ServerImage

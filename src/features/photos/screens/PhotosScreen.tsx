@@ -7,10 +7,10 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { ActionSheet } from '../../../components/common/overlays/ActionSheet';
 import { Screen } from '../../../components/common/Screen';
 import { StackHeader } from '../../../components/common/StackHeader';
-import { spacing } from '../../../constants/theme';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsOnline } from '../../../store/sync/selectors';
-import { CameraPermissionSheet, QueryContent, UploadStatus, useCameraAccess } from '../../media';
+import { CameraPermissionSheet, UploadStatus, useCameraAccess } from '../../media';
+import { QueryContent } from '../../remoteData';
 import { PhotoTimeline } from '../components/PhotoTimeline';
 import { usePhotoUpload } from '../hooks/usePhotoUpload';
 
@@ -35,7 +35,7 @@ export function PhotosScreen(): ReactElement {
       footer={isIdle ? addButton : <UploadStatus upload={upload} />}
       isScrollable={false}
     >
-      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS} skeletonInset={spacing.lg}>
+      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
         {(photos) =>
           hasPhotos ? (
             <PhotoTimeline photos={photos} />
