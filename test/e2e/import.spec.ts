@@ -87,6 +87,23 @@ test('a suggestion that the user accepts replaces the custom exercise', async ({
   ]);
 });
 
+test('an unrecognized name can be matched to any exercise', async ({ openApp }) => {
+  const account = await createAccount();
+  const device = await openApp(account);
+  await openSettings(device.page, 'Import');
+  await pickCsv(device, 'Date,Exercise,Weight (kg),Reps\n2025-03-14,Wheel of Pain,0,10\n');
+
+  await pressButton(device.page, t('import.preview.review'));
+  await device.page.getByText('Wheel of Pain').click();
+  await pressButton(device.page, t('import.review.chooseExercise'));
+  await device.page.getByText('Ab Wheel', { exact: true }).click();
+  await pressButton(device.page, t('import.preview.import', { count: 1 }));
+
+  expect(await waitForWorkouts(account, 1)).toMatchObject([
+    { exercises: [{ exerciseId: 'ab_wheel' }] },
+  ]);
+});
+
 test('an export imports into a new account without loss', async ({ openApp }, testInfo) => {
   const exercise = buildCustomExercise({ name: '=1+1', trackedLift: 'row' });
   const poundSet = buildSet(61.23497, 5, { enteredUnit: 'lb', isWarmup: true, rpe: 7.5 });

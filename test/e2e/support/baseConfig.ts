@@ -5,7 +5,12 @@ import path from 'node:path';
 import { REPOSITORY_ROOT } from '../../../dev/scripts/commands';
 import { API_URL, PREVIEW_URL } from './addresses';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Returns CHROMIUM_PATH or the browser on PATH. Undefined selects Playwright's own download. */
 function findChromium(): string | undefined {
