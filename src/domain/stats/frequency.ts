@@ -66,3 +66,13 @@ export function groupTrainingWeeks(
   }
   return periods;
 }
+
+/** The last of `weeks` is unfinished, and counts only once it meets its target. */
+export function countWeeksOnTarget(
+  weeks: readonly TrainingWeek[],
+  targets: readonly WeeklyTarget[],
+): { metCount: number; weekCount: number } {
+  const results = weeks.map((week) => week.dayCount >= getTargetDayCount(targets, week.weekStart));
+  if (results.at(-1) === false) results.pop();
+  return { metCount: results.filter(Boolean).length, weekCount: results.length };
+}

@@ -1,4 +1,9 @@
-import { calculateWeeklyFrequency, groupTrainingWeeks, listTrainingWeeks } from '../frequency';
+import {
+  calculateWeeklyFrequency,
+  countWeeksOnTarget,
+  groupTrainingWeeks,
+  listTrainingWeeks,
+} from '../frequency';
 
 function listWeeks(dates: string[], today: string) {
   return listTrainingWeeks(
@@ -48,4 +53,11 @@ test('grouped weeks have the mean of their days and targets', () => {
     { weekStart: '2026-01-05', weekCount: 1, dayCount: 1, targetDayCount: 2 },
     { weekStart: '2026-01-12', weekCount: 2, dayCount: 1.5, targetDayCount: 2.5 },
   ]);
+});
+
+test('an unfinished week under its target is not counted as missed', () => {
+  const weeks = listWeeks(['2026-01-05', '2026-01-06', '2026-01-12'], '2026-01-19');
+  const targets = [{ weekStart: '2026-01-05', dayCount: 2 }];
+
+  expect(countWeeksOnTarget(weeks, targets)).toEqual({ metCount: 1, weekCount: 2 });
 });

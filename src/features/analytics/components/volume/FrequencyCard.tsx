@@ -6,8 +6,11 @@ import { ChartPlaceholder } from '../../../../components/charts/ChartPlaceholder
 import { Card } from '../../../../components/common/Card';
 import { SectionHeader } from '../../../../components/common/SectionHeader';
 import { colors, opacities, withOpacity } from '../../../../constants/theme';
-import { groupTrainingWeeks, type TrainingPeriod } from '../../../../domain/stats/frequency';
-import { getTargetDayCount } from '../../../../domain/streak';
+import {
+  countWeeksOnTarget,
+  groupTrainingWeeks,
+  type TrainingPeriod,
+} from '../../../../domain/stats/frequency';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { useServices } from '../../../../services/ServicesContext';
 import { useAppSelector } from '../../../../store/hooks';
@@ -36,11 +39,7 @@ export function FrequencyCard(): ReactElement {
 
   const weeks = ranged.series.flatMap(({ points }) => points);
   const periods = groupTrainingWeeks(weeks, targets, MAX_BAR_COUNT);
-  const counts = {
-    metCount: weeks.filter((week) => week.dayCount >= getTargetDayCount(targets, week.weekStart))
-      .length,
-    weekCount: weeks.length,
-  };
+  const counts = countWeeksOnTarget(weeks, targets);
 
   function toBar({ weekStart, weekCount, dayCount, targetDayCount }: TrainingPeriod): Bar {
     const date = formatDate(weekStart);
