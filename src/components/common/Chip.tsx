@@ -13,6 +13,7 @@ interface ChipProps {
   isSelected?: boolean;
   role?: 'button' | 'tab' | 'radio' | 'checkbox';
   icon?: IconName;
+  accessibilityLabel?: string;
   onLayout?: (event: LayoutChangeEvent) => void;
   testID?: string;
 }
@@ -23,6 +24,7 @@ export function Chip({
   isSelected,
   role = isSelected === undefined ? 'button' : 'checkbox',
   icon,
+  accessibilityLabel,
   onLayout,
   testID,
 }: ChipProps): ReactElement {
@@ -32,6 +34,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
+      aria-label={accessibilityLabel}
       {...selectionProps}
       onPress={() => onPress()}
       onLayout={onLayout}

@@ -48,6 +48,7 @@ export function ExerciseTools({ exerciseKey, exerciseId }: ExerciseToolsProps): 
             icon="timer-outline"
             label={getRestLabel(restSeconds)}
             onPress={() => setOpenSheet('rest')}
+            accessibilityLabel={`${t('workout.rest.title')}, ${getRestLabel(restSeconds)}`}
             testID="rest-duration"
           />
         )}
