@@ -33,10 +33,12 @@ export function setTrainingPlanned(
   };
 }
 
-/** Copies `meal` to `date`. Resolves to the copy's id, or to null when storage failed. */
-export function repeatMeal(meal: Meal, date: LocalDate): AppThunk<Promise<string | null>> {
+/** Resolves to the new meal's id, or to null when storage failed. */
+export function createMeal(
+  fields: Omit<Meal, 'id' | 'loggedAtMs'>,
+): AppThunk<Promise<string | null>> {
   return async (dispatch, _getState, { createId }) => {
-    const copy = { ...meal, id: createId(), date, loggedAtMs: Date.now() };
-    return (await dispatch(saveRow('meal', copy))) ? copy.id : null;
+    const meal = { ...fields, id: createId(), loggedAtMs: Date.now() };
+    return (await dispatch(saveRow('meal', meal))) ? meal.id : null;
   };
 }

@@ -10,7 +10,7 @@ import { spacing } from '../../../constants/theme';
 import type { LocalDate, Meal } from '../../../domain/types';
 import { useServices } from '../../../services/ServicesContext';
 import { selectRecentMeals } from '../../../store/food/selectors';
-import { repeatMeal } from '../../../store/food/thunks';
+import { createMeal } from '../../../store/food/thunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { deleteRow } from '../../../store/rows/thunks';
 
@@ -33,7 +33,7 @@ export function RecentMeals({ date, onAdded }: RecentMealsProps): ReactElement |
 
   async function addMeal(meal: Meal): Promise<void> {
     setPinnedMeals(meals);
-    const mealId = await dispatch(repeatMeal(meal, date));
+    const mealId = await dispatch(createMeal({ ...meal, date }));
     if (mealId === null) return;
     haptics.playImpact();
     showToast({

@@ -1,6 +1,7 @@
 import { type FormikProps, useFormik } from 'formik';
 import { object, string } from 'yup';
 
+import { useUnsavedGuard } from '../../../components/common/forms/useUnsavedGuard';
 import { isFutureDate } from '../../../domain/dates';
 import { LIMITS } from '../../../domain/limits.generated';
 import { parseInteger } from '../../../domain/numberInput';
@@ -8,8 +9,8 @@ import type { LocalDate, Meal } from '../../../domain/types';
 import { useErrorText } from '../../../i18n/useErrorText';
 import { useFieldRules } from '../../../i18n/useFieldRules';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useServices } from '../../../services/ServicesContext';
 import { selectToday } from '../../../store/clock/clockSlice';
+import { createMeal } from '../../../store/food/thunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { saveRow } from '../../../store/rows/thunks';
 
@@ -20,20 +21,21 @@ interface MealFormValues {
   date: LocalDate;
 }
 
+interface MealForm {
+  form: FormikProps<MealFormValues>;
+  /** Goes back without asking about unsaved changes. */
+  leaveScreen: () => void;
+}
+
 /** Edits `meal`, or creates one on `initialDate` (today by default). Empty protein is 0 g. */
-export function useMealForm(
-  meal: Meal | undefined,
-  initialDate: LocalDate | undefined,
-  onSaved: () => void,
-): FormikProps<MealFormValues> {
+export function useMealForm(meal: Meal | undefined, initialDate: LocalDate | undefined): MealForm {
   const dispatch = useAppDispatch();
-  const { createId } = useServices();
   const { formatInput } = useFormatters();
   const rules = useFieldRules();
   const getErrorText = useErrorText();
   const today = useAppSelector(selectToday);
 
-  return useFormik<MealFormValues>({
+  const form = useFormik<MealFormValues>({
     initialValues: {
       name: meal?.name ?? '',
       kcal: formatInput(meal?.kcal ?? null),
@@ -51,15 +53,18 @@ export function useMealForm(
       ),
     }),
     onSubmit: async ({ name, kcal, proteinG, date }) => {
-      const row: Meal = {
-        id: meal?.id ?? createId(),
+      const fields = {
         date,
         name: name.trim(),
         kcal: parseInteger(kcal) ?? 0,
         proteinG: parseInteger(proteinG) ?? 0,
-        loggedAtMs: meal?.loggedAtMs ?? Date.now(),
       };
-      if (await dispatch(saveRow('meal', row))) onSaved();
+      const isSaved = meal
+        ? await dispatch(saveRow('meal', { ...meal, ...fields }))
+        : (await dispatch(createMeal(fields))) !== null;
+      if (isSaved) leaveScreen();
     },
   });
+  const leaveScreen = useUnsavedGuard(form.dirty);
+  return { form, leaveScreen };
 }

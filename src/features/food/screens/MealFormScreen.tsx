@@ -7,7 +7,6 @@ import { Button } from '../../../components/common/Button';
 import { DateField } from '../../../components/common/forms/DateField';
 import { FormNumberField } from '../../../components/common/forms/FormNumberField';
 import { FormTextField } from '../../../components/common/forms/FormTextField';
-import { useUnsavedGuard } from '../../../components/common/forms/useUnsavedGuard';
 import { IconButton } from '../../../components/common/IconButton';
 import { useConfirm } from '../../../components/common/overlays/ConfirmProvider';
 import { Screen } from '../../../components/common/Screen';
@@ -35,8 +34,7 @@ export function MealFormScreen({ route: { params } }: ScreenProps<'MealForm'>): 
   const [meal] = useState(() =>
     selectMeals(store.getState()).find(({ id }) => id === params?.mealId),
   );
-  const form = useMealForm(meal, params?.date, () => leaveScreen());
-  const leaveScreen = useUnsavedGuard(form.dirty);
+  const { form, leaveScreen } = useMealForm(meal, params?.date);
 
   async function deleteMeal({ id, name }: Meal): Promise<void> {
     const isConfirmed = await confirm({
@@ -110,7 +108,7 @@ export function MealFormScreen({ route: { params } }: ScreenProps<'MealForm'>): 
           DateTimePicker={DateTimePicker}
         />
         {!meal && !form.errors.date && (
-          <RecentMeals date={form.values.date} onAdded={() => leaveScreen()} />
+          <RecentMeals date={form.values.date} onAdded={leaveScreen} />
         )}
       </Screen>
     </FormikProvider>
