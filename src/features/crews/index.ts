@@ -4,6 +4,7 @@ import { SharedWorkoutScreen } from './screens/SharedWorkoutScreen';
 
 export { AddCrewSheet, type AddCrewStep } from './components/AddCrewSheet';
 export { CrewsSection } from './components/CrewsSection';
+export { TrainingNowBadge } from './components/TrainingNowBadge';
 export { useCrewTexts } from './hooks/useCrewTexts';
 
 export const crewsScreens = {

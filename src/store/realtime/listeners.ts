@@ -66,13 +66,14 @@ export function registerRealtimeListeners(startListening: AppStartListening): vo
   });
 
   // These change data under other tags than their own, which must not depend on the socket.
-  const { blockUser, unblockUser, giveHeart, removeCrewMember } = api.endpoints;
+  const { blockUser, unblockUser, giveHeart, removeCrewMember, replaceStats } = api.endpoints;
   startListening({
     matcher: isAnyOf(
       blockUser.matchFulfilled,
       unblockUser.matchFulfilled,
       giveHeart.matchFulfilled,
       removeCrewMember.matchFulfilled,
+      replaceStats.matchFulfilled,
     ),
     effect: (_action, { dispatch }) => {
       dispatch(api.util.invalidateTags([...SOCIAL_TAGS]));

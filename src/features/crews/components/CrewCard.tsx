@@ -9,12 +9,12 @@ import { Badge } from '../../../components/common/Badge';
 import { Card } from '../../../components/common/Card';
 import { colors, spacing } from '../../../constants/theme';
 import { useCrewTexts } from '../hooks/useCrewTexts';
+import { TrainingNowBadge } from './TrainingNowBadge';
 import { WeekProgressBar } from './WeekProgressBar';
 
 export function CrewCard({ crew }: { crew: CrewSummary }): ReactElement {
   const navigation = useNavigation();
-  const { describeStreak, describeWeek, describeTrainingNow } = useCrewTexts();
-  const trainingNowText = describeTrainingNow(crew.members);
+  const { describeStreak, describeWeek } = useCrewTexts();
 
   return (
     <Card
@@ -39,7 +39,7 @@ export function CrewCard({ crew }: { crew: CrewSummary }): ReactElement {
         </AppText>
         <AvatarStack names={crew.members.map((member) => member.displayName)} maxCount={5} />
       </View>
-      {trainingNowText && <Badge icon="dumbbell" label={trainingNowText} color={colors.green} />}
+      <TrainingNowBadge members={crew.members} />
     </Card>
   );
 }

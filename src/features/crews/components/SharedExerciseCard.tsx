@@ -50,8 +50,14 @@ export function SharedExerciseCard({ exercise }: { exercise: FeedExercise }): Re
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-  set: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  card: { gap: spacing.xs },
+  set: {
+    minHeight: 28,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   number: { minWidth: 20 },
   load: { flexGrow: 1 },
 });

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CrewSummary } from '../../../api/api.generated';
 import { AppText } from '../../../components/common/AppText';
-import { Badge } from '../../../components/common/Badge';
 import { HeroCard } from '../../../components/common/HeroCard';
 import { Icon } from '../../../components/common/Icon';
 import { colors, spacing } from '../../../constants/theme';
 import { useLifterName } from '../../feed';
 import { useCrewTexts } from '../hooks/useCrewTexts';
+import { TrainingNowBadge } from './TrainingNowBadge';
 import { WeekProgressBar } from './WeekProgressBar';
 
 const MAX_LISTED_NAMES = 5;
@@ -17,13 +17,12 @@ const MAX_LISTED_NAMES = 5;
 export function StreakCard({ crew }: { crew: CrewSummary }): ReactElement {
   const { t } = useTranslation();
   const getLifterName = useLifterName();
-  const { describeStreak, describeWeek, describeTrainingNow } = useCrewTexts();
-  const trainingNowText = describeTrainingNow(crew.members);
-  const restingNames = crew.members
+  const { describeStreak, describeWeek } = useCrewTexts();
+  const untrainedNames = crew.members
     .filter((member) => !member.hasTrainedThisWeek)
     .map(getLifterName);
-  const listedNames = restingNames.slice(0, MAX_LISTED_NAMES).join(', ');
-  const names = restingNames.length > MAX_LISTED_NAMES ? `${listedNames}…` : listedNames;
+  const listedNames = untrainedNames.slice(0, MAX_LISTED_NAMES).join(', ');
+  const names = untrainedNames.length > MAX_LISTED_NAMES ? `${listedNames}…` : listedNames;
 
   return (
     <HeroCard color={colors.orange} style={styles.card}>
@@ -44,7 +43,7 @@ export function StreakCard({ crew }: { crew: CrewSummary }): ReactElement {
       <AppText variant="caption" color={colors.textSecondary}>
         {names ? t('crews.yetToTrainNames', { names }) : t('crews.everyoneTrained')}
       </AppText>
-      {trainingNowText && <Badge icon="dumbbell" label={trainingNowText} color={colors.green} />}
+      <TrainingNowBadge members={crew.members} />
     </HeroCard>
   );
 }

@@ -7,7 +7,9 @@ import { DeviceLocationButton } from '../components/DeviceLocationButton';
 
 async function pressUseLocation() {
   const permission = new FakePermission('undetermined');
-  const services = createFakeServices({ location: { permission, getCoordinates: async () => null } });
+  const services = createFakeServices({
+    location: { permission, getCoordinates: async () => null },
+  });
   const requestPermission = jest.spyOn(permission, 'request');
   renderWithProviders(<DeviceLocationButton onLocate={jest.fn()} isSaving={false} />, { services });
   fireEvent.press(await screen.findByText('Use my location'));

@@ -16,8 +16,7 @@ export function CandidateList({ gymLocation }: { gymLocation: GymLocation }): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   const km = LIMITS.partnerKm.max;
-  // No event announces a new lifter nearby, or a change in the user's own scores.
-  const query = usePartnerPagesInfiniteQuery({ km }, { refetchOnMountOrArgChange: true });
+  const query = usePartnerPagesInfiniteQuery({ km });
   const radiusText = t('partners.distance', { km });
 
   return (

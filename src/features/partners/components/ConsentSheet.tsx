@@ -48,12 +48,14 @@ export function ConsentSheet({ onClose }: { onClose: () => void }): ReactElement
         </>
       }
     >
-      {DISCLOSURES.map(({ key, icon }) => (
-        <View key={key} style={styles.disclosure}>
-          <IconCircle icon={icon} size={36} />
-          <AppText style={styles.text}>{t(`partners.consent.${key}`)}</AppText>
-        </View>
-      ))}
+      <View style={styles.disclosures}>
+        {DISCLOSURES.map(({ key, icon }) => (
+          <View key={key} style={styles.disclosure}>
+            <IconCircle icon={icon} size={36} />
+            <AppText style={styles.text}>{t(`partners.consent.${key}`)}</AppText>
+          </View>
+        ))}
+      </View>
       <AppText variant="caption" color={colors.textSecondary}>
         {t('partners.consent.footnote')}
       </AppText>
@@ -62,6 +64,7 @@ export function ConsentSheet({ onClose }: { onClose: () => void }): ReactElement
 }
 
 const styles = StyleSheet.create({
+  disclosures: { gap: spacing.md, paddingTop: spacing.md },
   disclosure: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -48,5 +48,5 @@ export function DiscoverySetup({ hasGymLocation }: { hasGymLocation: boolean }):
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
 });

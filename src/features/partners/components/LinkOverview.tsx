@@ -7,7 +7,8 @@ import { useListPartnerLinksQuery } from '../../../api/api.generated';
 import { AppText } from '../../../components/common/AppText';
 import { AvatarStack } from '../../../components/common/AvatarStack';
 import { Card } from '../../../components/common/Card';
-import { spacing } from '../../../constants/theme';
+import { Icon } from '../../../components/common/Icon';
+import { colors, spacing } from '../../../constants/theme';
 import { PARTNER_LINK_LISTS } from '../linkLists';
 import { RequestCard } from './RequestCard';
 
@@ -37,7 +38,10 @@ export function LinkOverview(): ReactElement | null {
               testID={`partner-links-${list}`}
             >
               <AvatarStack names={links[list].map((partner) => partner.displayName)} maxCount={3} />
-              <AppText variant="captionStrong">{t(`partners.lists.${list}.title`)}</AppText>
+              <AppText variant="detailStrong" style={styles.label}>
+                {t(`partners.lists.${list}.title`)}
+              </AppText>
+              <Icon name="chevron-right" size={20} color={colors.textSecondary} />
             </Card>
           ))}
         </View>
@@ -48,5 +52,13 @@ export function LinkOverview(): ReactElement | null {
 
 const styles = StyleSheet.create({
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  shortcut: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
+  shortcut: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,14 +6,13 @@ import type { PartnerProfile } from '../../../api/api.generated';
 import { AppText } from '../../../components/common/AppText';
 import { Avatar } from '../../../components/common/Avatar';
 import { Badge } from '../../../components/common/Badge';
-import { ListSection } from '../../../components/common/ListSection';
 import { StatStrip } from '../../../components/common/StatStrip';
 import { MISSING_VALUE } from '../../../constants/text';
 import { colors, spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { usePartnerCaption } from '../hooks/usePartnerCaption';
 import { ContactCard } from './ContactCard';
-import { MuscleComparisonRow } from './MuscleComparisonRow';
+import { MuscleComparisonTable } from './MuscleComparisonTable';
 import { StrengthMatchCard } from './StrengthMatchCard';
 
 /** The cards of a lifter's profile, for a parent that scrolls and spaces them. */
@@ -56,11 +55,7 @@ export function PartnerOverview({ partner }: { partner: PartnerProfile }): React
           },
         ]}
       />
-      <ListSection title={t('partners.profile.workingWeight')}>
-        {muscles.map((muscle) => (
-          <MuscleComparisonRow key={muscle.muscleGroup} muscle={muscle} partnerName={displayName} />
-        ))}
-      </ListSection>
+      <MuscleComparisonTable muscles={muscles} partnerName={displayName} />
     </>
   );
 }

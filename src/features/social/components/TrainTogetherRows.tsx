@@ -5,22 +5,20 @@ import { View } from 'react-native';
 
 import { type CrewSummary, useListPartnerLinksQuery } from '../../../api/api.generated';
 import { Avatar } from '../../../components/common/Avatar';
-import { Badge } from '../../../components/common/Badge';
 import { ListRow } from '../../../components/common/ListRow';
 import { colors } from '../../../constants/theme';
-import { useCrewTexts } from '../../crews';
+import { TrainingNowBadge, useCrewTexts } from '../../crews';
 import { CompatibilityRing, useBestMatch } from '../../partners';
 
 export function TrainTogetherRows({ crews }: { crews: readonly CrewSummary[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { describeStreak, describeWeek, describeTrainingNow } = useCrewTexts();
+  const { describeStreak, describeWeek } = useCrewTexts();
   const requestCount = useListPartnerLinksQuery().data?.incoming.length ?? 0;
   const bestMatch = useBestMatch();
   const [leadingCrew] = [...crews].sort(
     (first, second) => second.streakWeekCount - first.streakWeekCount,
   );
-  const trainingNowText = describeTrainingNow(crews.flatMap((crew) => crew.members));
 
   function openSocial(segment: 'partners' | 'crews'): void {
     navigation.navigate('Tabs', { screen: 'Social', params: { segment } });
@@ -28,7 +26,7 @@ export function TrainTogetherRows({ crews }: { crews: readonly CrewSummary[] }):
 
   return (
     <View>
-      {trainingNowText && <Badge icon="dumbbell" label={trainingNowText} color={colors.green} />}
+      <TrainingNowBadge members={crews.flatMap((crew) => crew.members)} />
       {leadingCrew ? (
         <ListRow
           icon="fire"

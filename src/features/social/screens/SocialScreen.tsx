@@ -11,6 +11,7 @@ import type { TabRoutes } from '../../../navigation/routes';
 import { AddCrewSheet, type AddCrewStep, CrewsSection } from '../../crews';
 import { PartnersSection } from '../../partners';
 import { useHeartAnnouncement } from '../hooks/useHeartAnnouncement';
+import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 
 export function SocialScreen({
   route,
@@ -21,6 +22,7 @@ export function SocialScreen({
   const [addCrewStep, setAddCrewStep] = useState<AddCrewStep | null>(null);
   const segment = route.params?.segment ?? 'partners';
   useHeartAnnouncement();
+  useRefetchOnFocus();
 
   const action =
     segment === 'partners' ? (
