@@ -6,7 +6,7 @@ import socket
 import subprocess
 import sys
 import time
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Callable, Iterator, Mapping, Sequence
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
@@ -14,7 +14,7 @@ from pathlib import Path
 from dev.settings import SERVER_DIRECTORY
 
 HOST = "127.0.0.1"
-START_TIMEOUT_SECONDS = 120
+WAIT_TIMEOUT_SECONDS = 120
 POLL_INTERVAL_SECONDS = 0.05
 
 
@@ -61,13 +61,22 @@ def run_process(
         process.wait()
 
 
-def wait_for_port(process: subprocess.Popen[bytes], port: int, log_path: Path) -> None:
-    deadline = time.monotonic() + START_TIMEOUT_SECONDS
-    while process.poll() is None and time.monotonic() < deadline:
-        with suppress(ConnectionError), socket.create_connection((HOST, port)):
-            return
+def wait_until(predicate: Callable[[], bool]) -> None:
+    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
+    while not predicate():
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"predicate is false after {WAIT_TIMEOUT_SECONDS} seconds")
         time.sleep(POLL_INTERVAL_SECONDS)
-    raise RuntimeError(f"{process.args!r} did not listen on port {port}:\n{log_path.read_text()}")
+
+
+def wait_for_port(process: subprocess.Popen[bytes], port: int, log_path: Path) -> None:
+    def is_listening() -> bool:
+        if process.poll() is not None:
+            raise RuntimeError(f"{process.args!r} exited:\n{log_path.read_text()}")
+        with socket.socket() as connection:
+            return connection.connect_ex((HOST, port)) == 0
+
+    wait_until(is_listening)
 
 
 @contextmanager
@@ -82,9 +91,9 @@ def run_api(data_directory: Path, **environment: str) -> Iterator[RunningApi]:
 
 
 @contextmanager
-def run_redis(data_directory: Path) -> Iterator[str]:
-    """Start Redis and yield its URL."""
-    port = find_free_port()
+def run_redis(data_directory: Path, port: int | None = None) -> Iterator[str]:
+    """Start Redis, by default on a free port, and yield its URL."""
+    port = port or find_free_port()
     command = ["redis-server", "--bind", HOST, "--port", str(port), "--save", ""]
     log_path = data_directory / "redis.log"
     with run_process(command, {}, log_path) as process:
@@ -93,8 +102,11 @@ def run_redis(data_directory: Path) -> Iterator[str]:
 
 
 @contextmanager
-def run_worker(data_directory: Path, redis_url: str) -> Iterator[None]:
-    command = [sys.executable, "-m", "dev.worker"]
+def run_worker(
+    data_directory: Path, redis_url: str, *arguments: str
+) -> Iterator[subprocess.Popen[bytes]]:
+    """Start the dev worker, which writes its log to `worker.log` in `data_directory`."""
+    command = [sys.executable, "-m", "dev.worker", *arguments]
     environment = build_environment(data_directory) | {"REDIS_URL": redis_url}
-    with run_process(command, environment, data_directory / "worker.log"):
-        yield
+    with run_process(command, environment, data_directory / "worker.log") as process:
+        yield process
