@@ -62,7 +62,12 @@ export function AnalyticsScreen({
   // Each segment has its own scroll view, so that it opens at the top.
   return (
     <Screen header={header} isScrollable={false}>
-      <ScrollView ref={scrollViewRef} key={segment} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        key={segment}
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+      >
         <Segment scrollToTop={() => scrollViewRef.current?.scrollTo({ y: 0 })} />
       </ScrollView>
     </Screen>
