@@ -2,7 +2,7 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
-const englishTexts = { systemPrompts: require('./src/i18n/locales/en/systemPrompts.json') };
+const englishTexts = require('./src/i18n/locales/en.json');
 
 const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
 

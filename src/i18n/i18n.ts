@@ -5,7 +5,7 @@ import { initReactI18next } from 'react-i18next';
 
 import type { LanguageCode } from './languages';
 import { PLURAL_RULE_LOADERS, TRANSLATION_LOADERS } from './localeLoaders';
-import type englishTexts from './locales/en';
+import type englishTexts from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

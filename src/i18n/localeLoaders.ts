@@ -4,7 +4,9 @@ import type { Locale } from 'date-fns';
 import type { LanguageCode } from './languages';
 
 export const TRANSLATION_LOADERS: Partial<Record<LanguageCode, () => object>> = {
-  en: () => require('./locales/en').default,
+  en: () => require('./locales/en.json'),
+  es: () => require('./locales/es.json'),
+  de: () => require('./locales/de.json'),
 };
 
 export const DATE_LOCALE_LOADERS: Record<LanguageCode, () => Locale> = {
