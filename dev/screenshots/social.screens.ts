@@ -3,7 +3,13 @@ import type { Page } from '@playwright/test';
 import type { Account } from '../../test/e2e/support/Account';
 import { fillField, pressButton } from '../../test/e2e/support/accountActions';
 import { createAccount, t, test } from '../../test/e2e/support/fixtures';
-import { createGym, createLifter, openFirstCrew, openSocial } from '../../test/e2e/support/social';
+import {
+  createGym,
+  createLifter,
+  openFirstCrew,
+  openSocial,
+  requestPartner,
+} from '../../test/e2e/support/social';
 import { capture } from './capture';
 import { createSocialScene } from './socialScene';
 
@@ -120,6 +126,30 @@ test('partner settings', async ({ openApp }) => {
   await capture(page, 'social-gym-location');
 });
 
+test('incoming, declined and hidden lifters', async ({ openApp }) => {
+  const gym = createGym();
+  const [viewer, sender] = await Promise.all([
+    createLifter('Alex', gym),
+    createLifter('Lena Berg', gym),
+  ]);
+  await requestPartner(sender, viewer);
+  const { page } = await openApp(viewer);
+  await openSocial(page, 'partners');
+  await page.getByText(t('partners.link.incoming', { name: 'Lena Berg' })).click();
+  await page.getByTestId('compatibility').waitFor();
+  await capture(page, 'social-profile-incoming');
+
+  await sender.request('DELETE', `/partner-links/${viewer.userId}`);
+  await requestPartner(viewer, sender);
+  await sender.request('POST', '/partner-links', { userId: viewer.userId, action: 'decline' });
+  await page.getByText(t('partners.errors.request_declined')).waitFor();
+  await capture(page, 'social-profile-declined');
+
+  await sender.request('POST', '/blocks', { userId: viewer.userId });
+  await page.getByText(t('social.unavailable.title')).waitFor();
+  await capture(page, 'social-profile-unavailable');
+});
+
 test('first crew', async ({ openApp }) => {
   const { page } = await openApp(await createLifter('Alex'));
   await openSocial(page, 'crews');
@@ -127,14 +157,14 @@ test('first crew', async ({ openApp }) => {
   await capture(page, 'social-crews-empty');
   await pressButton(page, t('crews.join.title'));
   await fillField(page, t('crews.invite.code'), 'ABCD 0000');
-  await page.getByTestId('sheet-submit-button').click();
+  await pressButton(page, t('crews.join.submit'));
   await page.getByText(t('crews.errors.invalid_invite_code')).waitFor();
   await capture(page, 'social-join-error');
   await fillField(page, t('crews.invite.code'), '');
   await pressButton(page, t('common.close'));
   await pressButton(page, t('crews.create.title'));
   await fillField(page, t('crews.name'), 'Night Shift');
-  await page.getByTestId('sheet-submit-button').click();
+  await pressButton(page, t('crews.create.submit'));
   await page.getByText(t('social.noWorkouts')).waitFor();
   await capture(page, 'social-crew-new');
 });

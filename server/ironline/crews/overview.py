@@ -6,7 +6,7 @@ from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
 from ironline.clock import get_utc_now
 from ironline.crews.membership import get_crew_today, load_member_ids
@@ -122,13 +122,13 @@ def _load_training_user_ids(session: Session, user_ids: Collection[str]) -> set[
 def _load_leaderboard(
     session: Session, crew_id: str, members: Sequence[CrewMemberStatus], since: datetime | None
 ) -> list[LeaderboardEntry]:
+    # A join, because with IN the database probes the heart index once per workout and member.
+    giver = aliased(CrewMember)
     query = (
         select(WorkoutSession.user_id, func.count())
         .join(Heart, Heart.session_id == WorkoutSession.id)
-        .where(
-            build_crew_workout_condition(crew_id),
-            Heart.from_id.in_(load_member_ids(session, crew_id)),
-        )
+        .join(giver, (giver.crew_id == crew_id) & (giver.user_id == Heart.from_id))
+        .where(build_crew_workout_condition(crew_id))
         .group_by(WorkoutSession.user_id)
     )
     if since is not None:

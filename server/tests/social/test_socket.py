@@ -3,6 +3,8 @@ from contextlib import contextmanager
 import pytest
 from fastapi import WebSocketDisconnect
 
+from ironline.auth.sessions import TOKEN_LIFETIME
+from ironline.clock import get_utc_now
 from ironline.realtime import router
 from tests.client import PASSWORD
 from tests.social.helpers import create_crew, give_heart, log_workout, post_link
@@ -84,4 +86,11 @@ def test_deleting_the_account_closes_the_socket(client):
     with open_socket(client) as socket:
         client.request("DELETE", "/account", json={"password": PASSWORD})
 
+        assert receive_close_code(socket) == 4401
+
+
+def test_token_expiry_closes_the_socket(client, monkeypatch):
+    monkeypatch.setattr(router, "get_utc_now", lambda: get_utc_now() + TOKEN_LIFETIME)
+
+    with open_socket(client) as socket:
         assert receive_close_code(socket) == 4401

@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     minHeight: 28,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
   },

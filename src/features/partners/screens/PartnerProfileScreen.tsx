@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useGetPartnerQuery } from '../../../api/api.generated';
+import { getErrorCode } from '../../../api/errors';
 import { Screen } from '../../../components/common/Screen';
 import { StackHeader } from '../../../components/common/StackHeader';
 import { spacing } from '../../../constants/theme';
@@ -20,7 +21,7 @@ export function PartnerProfileScreen({ route }: ScreenProps<'PartnerProfile'>): 
   const { userId } = route.params;
   const query = useGetPartnerQuery({ partnerId: userId }, { refetchOnMountOrArgChange: true });
   const isOnline = useAppSelector(selectIsOnline);
-  const partner = query.currentData;
+  const partner = getErrorCode(query.error) === 'not_found' ? undefined : query.currentData;
   const canAnswer = partner && partner.linkState !== 'accepted' && isOnline && !query.error;
 
   return (

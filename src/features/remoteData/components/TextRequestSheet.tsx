@@ -59,12 +59,7 @@ export function TextRequestSheet({
       title={title}
       message={message}
       footer={
-        <Button
-          label={submitLabel}
-          onPress={form.submitForm}
-          isLoading={form.isSubmitting}
-          testID="sheet-submit-button"
-        />
+        <Button label={submitLabel} onPress={form.submitForm} isLoading={form.isSubmitting} />
       }
     >
       <FormikProvider value={form}>
