@@ -31,8 +31,8 @@ export function TrainTogetherRows({ crews }: { crews: readonly CrewSummary[] }):
         <ListRow
           icon="fire"
           iconColor={colors.orange}
-          title={describeStreak(leadingCrew)}
-          subtitle={`${leadingCrew.name} · ${describeWeek(leadingCrew)}`}
+          title={`${leadingCrew.name} · ${describeStreak(leadingCrew)}`}
+          subtitle={describeWeek(leadingCrew)}
           onPress={() => navigation.navigate('Crew', { crewId: leadingCrew.id })}
         />
       ) : (
