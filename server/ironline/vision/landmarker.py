@@ -17,6 +17,7 @@ INPUT_SIZE = 256
 MIN_PRESENCE = 0.5
 HIP_CENTER_INDEX = 33
 BODY_TOP_INDEX = 34
+CONVERGENCE_PASS_COUNT = 4
 HEATMAP_RADIUS = 3
 MIN_HEATMAP_CONFIDENCE = 0.5
 
@@ -79,3 +80,15 @@ class PoseLandmarker:
             mask_logits=mask_logits[:, :, 0],
             region=region,
         )
+
+    def estimate_converged_pose(self, image: Image.Image, region: Region) -> PoseEstimate | None:
+        """For a `region` that is only a guess: each pass runs in the region that the last proposed.
+
+        The extra passes also reject most furniture.
+        """
+        for _ in range(CONVERGENCE_PASS_COUNT):
+            estimate = self.estimate_pose(image, region)
+            if estimate is None:
+                return None
+            region = estimate.next_region
+        return estimate

@@ -29,10 +29,6 @@ class RepContext:
     rep: Rep
     all_reps: Sequence[Rep]
 
-    @property
-    def ascent_indices(self) -> slice:
-        return self.rep.lifting.indices
-
 
 def find_maximum(values: FloatArray, indices: slice, sample_count: int = 1) -> Measurement:
     """Returns the highest value within `indices` that lasts for `sample_count` samples."""
@@ -68,7 +64,7 @@ def measure_lean_increase(context: RepContext) -> Measurement:
     start_index = context.rep.lifting.start_index
     # The first pose of a video is often misplaced, so the start is the larger of two samples.
     increases = leans - leans[start_index : start_index + 2].max()
-    return find_maximum(increases, context.ascent_indices, SUSTAINED_SAMPLE_COUNT)
+    return find_maximum(increases, context.rep.lifting.indices, SUSTAINED_SAMPLE_COUNT)
 
 
 def measure_knee_gap_ratio(context: RepContext) -> Measurement:
@@ -101,11 +97,11 @@ def measure_row_elbow_angle(context: RepContext) -> Measurement:
 def measure_trunk_swing(context: RepContext) -> Measurement:
     """Degrees by which the trunk rises during the pull."""
     leans = measure_trunk_leans(context.track)
-    return find_maximum(leans[context.rep.lifting.start_index] - leans, context.ascent_indices)
+    return find_maximum(leans[context.rep.lifting.start_index] - leans, context.rep.lifting.indices)
 
 
 def measure_backward_lean(context: RepContext) -> Measurement:
-    track, indices = context.track, context.ascent_indices
+    track, indices = context.track, context.rep.lifting.indices
     nose_offsets = track.points[:, NOSE_INDEX, 0] - track.measure_position(Joint.EAR, 0)
     facing_sign = np.sign(np.median(nose_offsets[indices]))
     leans = -facing_sign * track.measure_tilt_degrees(Joint.HIP, Joint.SHOULDER)

@@ -24,7 +24,7 @@ MAX_LYING_SHOULDER_HEIGHT = 1.3
 MIN_LEG_EXTENSION_SHARE = 0.3
 MAX_SIZE_FACTOR = 1.6
 MAX_SHRINK_FACTOR = 1.3
-MIN_FORESHORTENING_FACTOR = 0.4
+MIN_FORESHORTENING_FACTOR = 0.25
 
 MIN_ROW_LEAN_DEGREES = 15
 
@@ -66,12 +66,15 @@ def is_standing_up(track: PoseTrack, phase: Phase) -> bool:
     """Tells standing up on the spot from walking and from a moving camera."""
     ends = [phase.start_index, phase.end_index]
     extension = np.diff(track.measure_height(Joint.SHOULDER, Joint.KNEE)[ends])[0]
+    end_hip_height = track.measure_height(Joint.HIP, Joint.KNEE)[phase.end_index]
     hip_drift = np.ptp(track.measure_position(Joint.HIP, 0)[phase.indices])
-    end_size = track.measure_length(Joint.SHOULDER, Joint.HIP)[phase.end_index]
+    start_size, end_size = track.measure_length(Joint.SHOULDER, Joint.HIP)[ends]
     return bool(
         extension / track.torso_length >= MIN_LEG_EXTENSION_SHARE * phase.travel
+        and end_hip_height / track.torso_length >= MIN_STANDING_HIP_HEIGHT
         and hip_drift / track.torso_length <= MAX_HIP_DRIFT
         and 1 / MAX_SIZE_FACTOR <= end_size / track.torso_length <= MAX_SIZE_FACTOR
+        and start_size >= MIN_FORESHORTENING_FACTOR * end_size
     )
 
 
@@ -79,13 +82,11 @@ def is_squat(track: PoseTrack, phase: Phase) -> bool:
     ends = [phase.start_index, phase.end_index]
     start_y, end_y = track.measure_position(Joint.HIP, 1)[ends] / track.torso_length
     start_size, end_size = track.measure_length(Joint.SHOULDER, Joint.HIP)[ends]
-    end_hip_height = track.measure_height(Joint.HIP, Joint.KNEE)[phase.end_index]
     return is_standing_up(track, phase) and bool(
         # Bending over moves the shoulders and leaves the hips where they are.
         start_y - end_y >= phase.travel / 2
         # Walking away from the camera also rises in the image, but the body shrinks.
-        and MIN_FORESHORTENING_FACTOR * end_size <= start_size <= MAX_SHRINK_FACTOR * end_size
-        and end_hip_height / track.torso_length >= MIN_STANDING_HIP_HEIGHT
+        and start_size <= MAX_SHRINK_FACTOR * end_size
     )
 
 

@@ -44,8 +44,7 @@ class PhotoMeasurement:
 
 def find_person(image: Image.Image, models: PoseModels) -> PoseEstimate | None:
     for region in models.detector.detect_regions(image, Region.from_image(image)):
-        estimate = models.landmarker.estimate_pose(image, region)
-        estimate = estimate and models.landmarker.estimate_pose(image, estimate.next_region)
+        estimate = models.landmarker.estimate_converged_pose(image, region)
         if estimate and estimate.pose.is_visible(Joint.SHOULDER):
             return estimate
     return None

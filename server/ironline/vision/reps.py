@@ -14,9 +14,10 @@ MIN_LIFTING_SECONDS = 0.2
 MIN_VISIBLE_SHARE = 0.4
 MIN_LAST_REP_DURATION_SHARE = 0.65
 MAX_LOCKOUT_HOLD_SECONDS = 2.5
+MAX_SHORT_REP_GAP_SECONDS = 5
 # Shares of the set's typical travel.
 MIN_TRAVEL_SHARE = 0.35
-MIN_CUT_OFF_TRAVEL_SHARE = 0.6
+MIN_FULL_TRAVEL_SHARE = 0.6
 MAX_LOWERING_TRAVEL_SHARE = 1.4
 
 
@@ -50,8 +51,16 @@ def measure_typical_travel(track: PoseTrack, movement: Movement, heights: FloatA
 
 def is_matching_lowering(track: PoseTrack, lowering: Phase, lifting: Phase) -> bool:
     travel_share = -lowering.travel / lifting.travel
-    is_similar = MIN_CUT_OFF_TRAVEL_SHARE <= travel_share <= MAX_LOWERING_TRAVEL_SHARE
+    is_similar = MIN_FULL_TRAVEL_SHARE <= travel_share <= MAX_LOWERING_TRAVEL_SHARE
     return is_similar and not lowering.is_cut_off and track.is_continuous(lowering.indices)
+
+
+def is_within_set(phase: Phase, earlier_reps: Sequence[Rep]) -> bool:
+    """A short phase is a rep only soon after another; otherwise it is unracking or unfinished."""
+    if not earlier_reps or phase.is_cut_off:
+        return False
+    gap_sample_count = phase.start_index - earlier_reps[-1].lifting.end_index
+    return gap_sample_count / SAMPLES_PER_SECOND <= MAX_SHORT_REP_GAP_SECONDS
 
 
 def is_last_rep_empty_handed(reps: Sequence[Rep]) -> bool:
@@ -77,8 +86,10 @@ def find_reps(track: PoseTrack, movement: Movement) -> list[Rep]:
 
     reps: list[Rep] = []
     for index, phase in enumerate(phases):
-        is_partial = phase.is_cut_off and phase.travel < MIN_CUT_OFF_TRAVEL_SHARE * typical_travel
-        if is_partial or not is_lifting_phase(track, movement, phase):
+        is_short = phase.travel < MIN_FULL_TRAVEL_SHARE * typical_travel
+        if is_short and not is_within_set(phase, reps):
+            continue
+        if not is_lifting_phase(track, movement, phase):
             continue
         previous = phases[index - 1] if index > 0 else None
         following = phases[index + 1] if index + 1 < len(phases) else None

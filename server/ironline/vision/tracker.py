@@ -7,6 +7,7 @@ from PIL import Image
 
 from ironline.vision.detector import PersonDetector
 from ironline.vision.landmarker import PoseEstimate, PoseLandmarker
+from ironline.vision.movements import MAX_LYING_SHOULDER_HEIGHT
 from ironline.vision.pose import Joint, Pose
 from ironline.vision.region import Region
 from ironline.vision.video import VideoFrame
@@ -14,9 +15,19 @@ from ironline.vision.video import VideoFrame
 SEARCH_INTERVAL_SECONDS = 1.5
 LOST_SEARCH_INTERVAL_SECONDS = 0.35
 SWITCH_SCORE_FACTOR = 1.25
-UPRIGHT_SCORE_FACTOR_WHEN_LYING = 0.3
+SPOTTER_SCORE_FACTOR = 0.3
 SAME_PERSON_DISTANCE_RATIO = 0.1
 SCORED_JOINTS = (Joint.SHOULDER, Joint.ELBOW, Joint.WRIST, Joint.HIP, Joint.KNEE)
+
+
+def is_standing(pose: Pose) -> bool:
+    """Also false for a lifter filmed from the foot of a bench, whose torso looks upright."""
+    arms = np.array(
+        [pose.points[joint.indices] for joint in (Joint.SHOULDER, Joint.ELBOW, Joint.WRIST)]
+    )
+    arm_length = np.linalg.norm(np.diff(arms, axis=0), axis=2).sum(axis=0).max()
+    shoulder_height = pose.get_center(Joint.KNEE)[1] - pose.get_center(Joint.SHOULDER)[1]
+    return bool(shoulder_height > MAX_LYING_SHOULDER_HEIGHT * arm_length)
 
 
 def score_subject(estimate: PoseEstimate, image: Image.Image, is_lying: bool) -> float:
@@ -26,8 +37,7 @@ def score_subject(estimate: PoseEstimate, image: Image.Image, is_lying: bool) ->
     size = min(estimate.next_region.size / max(image.size), 1)
     centrality = 1 - min(abs(pose.get_center(Joint.HIP)[0] / image.width - 0.5), 0.5)
     score = float(estimate.presence * visibility**2 * math.sqrt(size) * centrality)
-    is_upright = abs(estimate.next_region.rotation_radians) < math.pi / 4
-    return score * UPRIGHT_SCORE_FACTOR_WHEN_LYING if is_lying and is_upright else score
+    return score * SPOTTER_SCORE_FACTOR if is_lying and is_standing(pose) else score
 
 
 def is_same_region(first: Region, second: Region) -> bool:
@@ -67,9 +77,7 @@ class LifterTracker:
         if tracked:
             best_score = score_subject(tracked, image, self._is_lying) * SWITCH_SCORE_FACTOR
         for region in self._list_candidate_regions(image, tracked):
-            estimate = self._landmarker.estimate_pose(image, region)
-            # A second pass, in the region that the first one proposes, rejects most furniture.
-            estimate = estimate and self._landmarker.estimate_pose(image, estimate.next_region)
+            estimate = self._landmarker.estimate_converged_pose(image, region)
             if estimate and (score := score_subject(estimate, image, self._is_lying)) > best_score:
                 best, best_score = estimate, score
         return best

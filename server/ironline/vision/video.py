@@ -13,6 +13,9 @@ from PIL import Image
 CONTAINER_OPTIONS = {"format_whitelist": "mov,matroska"}
 # Each thread holds frames of its own, 25 MB apiece for 4K HDR.
 DECODER_THREAD_COUNT = 3
+# Encoders make at least a quarter of their frames reference frames. When that is enough for the
+# sampling rate, the others need not be decoded.
+MIN_SKIPPING_RATE_FACTOR = 4
 TIMESTAMP_TOLERANCE_SECONDS = 0.005
 
 
@@ -63,6 +66,8 @@ def convert_frame(frame: av.VideoFrame, max_side: int) -> Image.Image:
 def read_frames(path: Path, frames_per_second: float, max_side: int) -> Iterator[VideoFrame]:
     """Yields the first frame of each 1 / `frames_per_second` interval that has one."""
     with open_video(path) as (container, stream):
+        if (stream.average_rate or 0) >= MIN_SKIPPING_RATE_FACTOR * frames_per_second:
+            stream.cctx.skip_frame = "NONREF"
         last_interval_index = -1
         for frame in container.decode(stream):
             if frame.time is None:

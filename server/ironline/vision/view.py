@@ -3,9 +3,8 @@
 from collections.abc import Sequence
 
 import numpy as np
-from numpy.typing import NDArray
 
-from ironline.vision.pose import FloatArray, Joint
+from ironline.vision.pose import BoolArray, FloatArray, Joint
 from ironline.vision.reps import Rep
 from ironline.vision.results import CameraView
 from ironline.vision.track import PoseTrack
@@ -13,18 +12,20 @@ from ironline.vision.track import PoseTrack
 # Shoulder width in torso lengths.
 MAX_SIDE_SHOULDER_WIDTH = 0.35
 MAX_FRONT_YAW_DEGREES = 20
-# The change of the torso's length from one sample to the next, in body sizes.
-MAX_TORSO_JITTER = 0.08
-JITTER_PERCENTILE = 75
+# The median change of the torso's length from one sample to the next, in body sizes.
+MAX_TORSO_JITTER = 0.045
+JITTER_MARGIN_COUNT = 15
 
 
-def list_lifting_indices(track: PoseTrack, reps: Sequence[Rep]) -> NDArray[np.intp]:
-    """Returns the indices of the lifting phases, or every tracked index if there are none."""
-    if not reps:
-        return np.flatnonzero(track.is_tracked)
-    return np.concatenate(
-        [np.arange(rep.lifting.start_index, rep.lifting.end_index) for rep in reps]
-    )
+def select_lifting_samples(
+    track: PoseTrack, reps: Sequence[Rep], margin_count: int = 0
+) -> BoolArray:
+    """Marks the lifting phases, each widened by `margin_count` samples at both ends."""
+    is_selected = np.zeros_like(track.is_tracked)
+    for rep in reps:
+        first_index = max(rep.lifting.start_index - margin_count, 0)
+        is_selected[first_index : rep.lifting.end_index + margin_count] = True
+    return is_selected
 
 
 def classify_shoulders(shoulder_width: float, world_points: FloatArray) -> CameraView:
@@ -39,12 +40,14 @@ def classify_shoulders(shoulder_width: float, world_points: FloatArray) -> Camer
 
 
 def classify_view(track: PoseTrack, reps: Sequence[Rep]) -> CameraView:
-    indices = list_lifting_indices(track, reps)
-    shoulder_gap = float(np.median(track.measure_gap(Joint.SHOULDER)[indices]))
-    return classify_shoulders(shoulder_gap / track.torso_length, track.world_points[indices])
+    is_lifting = select_lifting_samples(track, reps)
+    shoulder_gap = float(np.median(track.measure_gap(Joint.SHOULDER)[is_lifting]))
+    return classify_shoulders(shoulder_gap / track.torso_length, track.world_points[is_lifting])
 
 
 def is_tracking_reliable(track: PoseTrack, reps: Sequence[Rep]) -> bool:
     """A misplaced skeleton can have a high confidence, but its torso keeps changing length."""
-    changes = track.torso_changes[list_lifting_indices(track, reps)]
-    return bool(np.percentile(changes, JITTER_PERCENTILE) <= MAX_TORSO_JITTER)
+    is_selected = (
+        select_lifting_samples(track, reps, JITTER_MARGIN_COUNT) if reps else track.is_tracked
+    )
+    return bool(np.median(track.torso_changes[is_selected]) <= MAX_TORSO_JITTER)

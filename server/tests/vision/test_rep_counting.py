@@ -4,7 +4,7 @@ import numpy as np
 import pytest
 
 from dev.synthetic_lifter.body import Posture
-from dev.synthetic_lifter.motion import SQUAT_BOTTOM, SQUAT_TOP, build_reps
+from dev.synthetic_lifter.motion import SHALLOW_SQUAT_BOTTOM, SQUAT_BOTTOM, SQUAT_TOP, build_reps
 from ironline.enums import TrackedLift
 from ironline.vision.form_analysis import analyze_poses
 from ironline.vision.pose import Joint
@@ -122,3 +122,9 @@ def test_deadlift_video_that_ends_at_lockout_counts_that_rep():
     keyframes = [*build_reps(DEADLIFT_BOTTOM, [DEADLIFT_TOP] * 2), (1, Posture()), (1, Posture())]
 
     assert analyze_set(TrackedLift.DEADLIFT, keyframes).rep_count == 3
+
+
+def test_dipping_under_the_bar_before_the_set_is_not_a_rep():
+    keyframes = build_reps(SQUAT_TOP, [SHALLOW_SQUAT_BOTTOM, SQUAT_BOTTOM, SQUAT_BOTTOM])
+
+    assert analyze_set(SQUAT, keyframes).rep_count == 2

@@ -11,6 +11,9 @@ export function ResultBadge({ result }: { result: FormCheckResult }): ReactEleme
   if (result.unclearReason) {
     return <Badge icon="eye-off-outline" label={t('formCheck.status.unclear')} />;
   }
+  if (result.fixes.length === 0 && result.passedChecks.length === 0) {
+    return <Badge icon="camera-flip-outline" label={t('formCheck.skippedTitle')} />;
+  }
   if (result.fixes.length === 0) {
     return <Badge icon="check" color={colors.green} label={t('formCheck.status.noFixes')} />;
   }
