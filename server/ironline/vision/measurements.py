@@ -61,9 +61,7 @@ def measure_thigh_elevation(context: RepContext) -> Measurement:
 def measure_lean_increase(context: RepContext) -> Measurement:
     """Degrees by which the trunk tips forward after leaving the bottom."""
     leans = measure_trunk_leans(context.track)
-    start_index = context.rep.lifting.start_index
-    # The first pose of a video is often misplaced, so the start is the larger of two samples.
-    increases = leans - leans[start_index : start_index + 2].max()
+    increases = leans - leans[context.rep.lifting.start_index]
     return find_maximum(increases, context.rep.lifting.indices, SUSTAINED_SAMPLE_COUNT)
 
 
