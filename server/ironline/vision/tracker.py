@@ -1,6 +1,8 @@
 """Follows the lifter from frame to frame."""
 
 import math
+from collections.abc import Iterable, Iterator
+from itertools import islice
 
 import numpy as np
 from PIL import Image
@@ -10,14 +12,21 @@ from ironline.vision.landmarker import PoseEstimate, PoseLandmarker
 from ironline.vision.movements import MAX_LYING_SHOULDER_HEIGHT
 from ironline.vision.pose import Joint, Pose
 from ironline.vision.region import Region
+from ironline.vision.track import TimedPose
 from ironline.vision.video import VideoFrame
 
+OPENING_FRAME_COUNT = 30
 SEARCH_INTERVAL_SECONDS = 1.5
 LOST_SEARCH_INTERVAL_SECONDS = 0.35
 SWITCH_SCORE_FACTOR = 1.25
+BACKWARD_VISIBILITY_FACTOR = 1.08
 SPOTTER_SCORE_FACTOR = 0.3
 SAME_PERSON_DISTANCE_RATIO = 0.1
 SCORED_JOINTS = (Joint.SHOULDER, Joint.ELBOW, Joint.WRIST, Joint.HIP, Joint.KNEE)
+
+
+def measure_visibility(pose: Pose) -> float:
+    return float(np.mean([pose.visibility[joint.indices].max() for joint in SCORED_JOINTS]))
 
 
 def is_standing(pose: Pose) -> bool:
@@ -33,10 +42,9 @@ def is_standing(pose: Pose) -> bool:
 def score_subject(estimate: PoseEstimate, image: Image.Image, is_lying: bool) -> float:
     """Returns how likely `estimate` is the lifter, who is large, central and well visible."""
     pose = estimate.pose
-    visibility = np.mean([pose.visibility[joint.indices].max() for joint in SCORED_JOINTS])
     size = min(estimate.next_region.size / max(image.size), 1)
     centrality = 1 - min(abs(pose.get_center(Joint.HIP)[0] / image.width - 0.5), 0.5)
-    score = float(estimate.presence * visibility**2 * math.sqrt(size) * centrality)
+    score = float(estimate.presence * measure_visibility(pose) ** 2 * math.sqrt(size) * centrality)
     return score * SPOTTER_SCORE_FACTOR if is_lying and is_standing(pose) else score
 
 
@@ -57,7 +65,36 @@ class LifterTracker:
         self._region: Region | None = None
         self._last_search_seconds = -math.inf
 
-    def track_frame(self, frame: VideoFrame) -> Pose | None:
+    def track_frames(self, frames: Iterator[VideoFrame]) -> list[TimedPose]:
+        """Returns the pose in each of `frames` that shows the lifter."""
+        opening_frames = list(islice(frames, OPENING_FRAME_COUNT))
+        poses = self._track_forward(opening_frames)
+        # A first pose is often wrong when the lifter starts crouched, and takes frames to recover.
+        backward_poses = self._track_backward(opening_frames)
+        backward_visibility = sum(map(measure_visibility, backward_poses.values()))
+        forward_visibility = sum(
+            measure_visibility(poses[time]) for time in backward_poses.keys() & poses.keys()
+        )
+        if backward_visibility > BACKWARD_VISIBILITY_FACTOR * forward_visibility:
+            poses |= backward_poses
+        poses |= self._track_forward(frames)
+        return [(time_seconds, poses[time_seconds]) for time_seconds in sorted(poses)]
+
+    def _track_forward(self, frames: Iterable[VideoFrame]) -> dict[float, Pose]:
+        return {frame.time_seconds: pose for frame in frames if (pose := self._track_frame(frame))}
+
+    def _track_backward(self, frames: list[VideoFrame]) -> dict[float, Pose]:
+        """Follows the current person from the last of `frames` back, until they are lost."""
+        poses = {}
+        region = self._region
+        for frame in reversed(frames):
+            estimate = self._landmarker.estimate_pose(frame.image, region) if region else None
+            if estimate is None:
+                break
+            poses[frame.time_seconds], region = estimate.pose, estimate.next_region
+        return poses
+
+    def _track_frame(self, frame: VideoFrame) -> Pose | None:
         estimate = (
             self._landmarker.estimate_pose(frame.image, self._region) if self._region else None
         )

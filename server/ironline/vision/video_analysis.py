@@ -19,11 +19,7 @@ def estimate_poses(path: Path, lift: TrackedLift, models: PoseModels) -> list[Ti
     duration_seconds = max(read_metadata(path).duration_seconds, 1)
     frames_per_second = min(SAMPLES_PER_SECOND, MAX_FRAME_COUNT / duration_seconds)
     tracker = LifterTracker(models.detector, models.landmarker, is_lying=lift is TrackedLift.BENCH)
-    return [
-        (frame.time_seconds, pose)
-        for frame in read_frames(path, frames_per_second, ANALYSIS_MAX_SIDE)
-        if (pose := tracker.track_frame(frame))
-    ]
+    return tracker.track_frames(read_frames(path, frames_per_second, ANALYSIS_MAX_SIDE))
 
 
 def analyze_video(path: Path, lift: TrackedLift, models: PoseModels) -> FormAnalysis:
