@@ -4,25 +4,19 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from statistics import fmean
 
-from ironline.enums import FoodGoal, Sex
 from ironline.nutrition.schemas import (
     AdjustmentLimit,
     FoodAdjustmentRequest,
     FoodProposal,
     InsufficientFoodData,
 )
+from ironline.nutrition.target_rules import RULES
 from ironline.profiles.schemas import BASE_KCAL_LIMIT
 
 WINDOW_DAY_COUNT = 28
 REQUIRED_DAY_COUNT = 14
 MIN_COMPLETE_DAY_SHARE = 0.5
 MAX_CHANGE_SHARE = 0.1
-# The constants below equal those of the app's src/domain/food/targets.ts.
-TRAINING_DAY_INCREASE = 0.15
-# The daily surplus that changes bodyweight by 1 kg a week.
-KCAL_PER_WEEKLY_KG = 1100
-WEEKLY_RATE_KG_BY_GOAL = {FoodGoal.LOSE: -0.5, FoodGoal.MAINTAIN: 0.0, FoodGoal.GAIN: 0.25}
-MIN_BASE_KCAL_BY_SEX = {Sex.MALE: 1500, Sex.FEMALE: 1200}
 
 
 @dataclass(frozen=True)
@@ -45,9 +39,10 @@ def calculate_adjustment(
 
     mean_intake_kcal = fmean(day.kcal for day in complete_days)
     training_day_share = fmean(day.is_training_day for day in complete_days)
-    expenditure_kcal = mean_intake_kcal - KCAL_PER_WEEKLY_KG * request.weekly_rate_kg
-    goal_intake_kcal = expenditure_kcal + KCAL_PER_WEEKLY_KG * WEEKLY_RATE_KG_BY_GOAL[request.goal]
-    ideal_base_kcal = goal_intake_kcal / (1 + TRAINING_DAY_INCREASE * training_day_share)
+    expenditure_kcal = mean_intake_kcal - RULES.kcal_per_weekly_kg * request.weekly_rate_kg
+    goal_rate_kg = RULES.weekly_rate_kg_by_goal[request.goal]
+    goal_intake_kcal = expenditure_kcal + RULES.kcal_per_weekly_kg * goal_rate_kg
+    ideal_base_kcal = goal_intake_kcal / (1 + RULES.training_day_increase * training_day_share)
     proposed_base_kcal, applied_limit = _apply_limits(ideal_base_kcal, request)
     return FoodProposal(
         kind="proposal",
@@ -64,7 +59,8 @@ def calculate_adjustment(
 
 
 def _is_complete(day: LoggedDay, base_kcal: int) -> bool:
-    target_kcal = base_kcal * (1 + TRAINING_DAY_INCREASE) if day.is_training_day else base_kcal
+    increase = RULES.training_day_increase if day.is_training_day else 0
+    target_kcal = base_kcal * (1 + increase)
     return day.kcal >= MIN_COMPLETE_DAY_SHARE * target_kcal
 
 
@@ -74,7 +70,7 @@ def _apply_limits(
     lowest_kcal = request.base_kcal * (1 - MAX_CHANGE_SHARE)
     highest_kcal = min(request.base_kcal * (1 + MAX_CHANGE_SHARE), BASE_KCAL_LIMIT.max)
     clamped_kcal = min(max(ideal_base_kcal, lowest_kcal), highest_kcal)
-    minimum_kcal = MIN_BASE_KCAL_BY_SEX[request.sex]
+    minimum_kcal = RULES.min_base_kcal_by_sex[request.sex]
     if clamped_kcal < minimum_kcal:
         return minimum_kcal, AdjustmentLimit.MIN_BASE
     if clamped_kcal != ideal_base_kcal:

@@ -1,17 +1,15 @@
+import sharedRules from '../../../server/ironline/nutrition/target_rules.json';
 import type { FoodGoal, FoodSettings, Sex } from '../types';
 
-// The adjustment job inverts these rules: change server/ironline/nutrition/adjustment.py with them.
-export const TRAINING_DAY_INCREASE = 0.15;
-export const PROTEIN_G_PER_KG = 1.8;
-export const WEEKLY_RATE_KG_BY_GOAL: Record<FoodGoal, number> = {
-  lose: -0.5,
-  maintain: 0,
-  gain: 0.25,
-};
+// The server's adjustment job inverts these rules, and reads the same file.
+export const TRAINING_DAY_INCREASE = sharedRules.trainingDayIncrease;
+export const WEEKLY_RATE_KG_BY_GOAL: Record<FoodGoal, number> = sharedRules.weeklyRateKgByGoal;
 /** The daily surplus that changes bodyweight by 1 kg a week. */
-const KCAL_PER_WEEKLY_KG = 1100;
+const KCAL_PER_WEEKLY_KG = sharedRules.kcalPerWeeklyKg;
+const MIN_BASE_KCAL_BY_SEX: Record<Sex, number> = sharedRules.minBaseKcalBySex;
+
+export const PROTEIN_G_PER_KG = 1.8;
 const KCAL_PER_KG_BY_SEX: Record<Sex, number> = { m: 31, f: 28 };
-const MIN_BASE_KCAL_BY_SEX: Record<Sex, number> = { m: 1500, f: 1200 };
 
 export interface FoodTargets {
   restDayKcal: number;
