@@ -6,6 +6,7 @@ import { toLookupKey } from './words';
 
 /** Either 1.25 or 1250, and both are plausible loads. */
 const AMBIGUOUS_WEIGHT = /^1,\d{3}$/;
+const SCIENTIFIC_NUMBER = /^\d([.,]\d+)?e[+-]?\d+$/i;
 const NUMBER_AND_UNIT = /^(.*\d)\s*(\D*)$/;
 const TRUE_WORDS = new Set(['true', '1', 'yes', 'y', 'wahr', 'vrai', 'verdadero', 'verdadeiro']);
 const UNFINISHED_STATUSES = new Set(['pending', 'planned', 'notstarted', 'notdone', 'skipped']);
@@ -42,9 +43,10 @@ export function parseChoice<Choice extends string>(
   return choices.find((choice) => toLookupKey(choice) === toLookupKey(cell)) ?? null;
 }
 
-/** An empty cell is 0. */
+/** An empty cell is 0. A spreadsheet may have written `102.5` as `1.025E+02`. */
 export function parseAmount(cell: string): number | null {
-  return cell.trim() === '' ? 0 : parseDecimal(cell);
+  if (cell.trim() === '') return 0;
+  return SCIENTIFIC_NUMBER.test(cell.trim()) ? Number(cell.replace(',', '.')) : parseDecimal(cell);
 }
 
 /** Parses `72.5`, `72,5` or `72.5 kg`. */

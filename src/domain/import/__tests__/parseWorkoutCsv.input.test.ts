@@ -29,6 +29,7 @@ test.each([
   ['spaces around values', TEXT.replaceAll(',', ' , ')],
   ['another column order', 'Reps,Weight (kg),Exercise,Date\n5,102.5,Squat,2025-03-14'],
   ['a unit after the weight', TEXT.replace('102.5', '102.5 kg')],
+  ['scientific notation', TEXT.replace('102.5', '1.025E+02')],
   ['another date spelling', TEXT.replace('2025-03-14', '14.03.2025')],
 ])('a file with %s gives the same result', (_description, text) => {
   expect(parse(text)).toEqual(parse(TEXT));
