@@ -4,8 +4,8 @@ export type RecoveryInput = Pick<RecoveryCheckin, 'sleepHours' | 'sleepQuality' 
 export type RecoveryFactor = keyof RecoveryInput;
 
 export const MAX_READINESS = 100;
-export const MIN_NORMAL_READINESS = 40;
-export const MAX_NORMAL_READINESS = 70;
+const MIN_NORMAL_READINESS = 40;
+const MAX_NORMAL_READINESS = 70;
 export const FULL_SLEEP_HOURS = 8;
 const POINTS_PER_QUALITY_LEVEL = 20;
 const POINTS_PER_SORENESS_LEVEL = 10;

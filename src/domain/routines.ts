@@ -1,7 +1,7 @@
 import type { Routine, RoutineExercise, WorkoutSession } from './types';
 
 export const DEFAULT_SET_COUNT = 3;
-export const DEFAULT_TARGET_REPS = 8;
+const DEFAULT_TARGET_REPS = 8;
 /** How many of the latest workouts are searched for a routine. */
 const ROTATION_WORKOUT_COUNT = 50;
 

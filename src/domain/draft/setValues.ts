@@ -2,7 +2,7 @@ import type { SetEntry } from '../types';
 import type { DraftSet, SetField, SetSuggestion, SetValues } from './types';
 
 export const EMPTY_VALUES: SetValues = { weight: null, reps: null };
-export const SET_FIELDS: readonly SetField[] = ['weight', 'reps'];
+const SET_FIELDS: readonly SetField[] = ['weight', 'reps'];
 
 export function createDraftSet(suggestion: SetSuggestion, key: number): DraftSet {
   return { ...suggestion, ...EMPTY_VALUES, key, isCompleted: false, rpe: null, invalidText: {} };

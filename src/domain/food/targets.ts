@@ -8,7 +8,7 @@ export const WEEKLY_RATE_KG_BY_GOAL: Record<FoodGoal, number> = sharedRules.week
 const KCAL_PER_WEEKLY_KG = sharedRules.kcalPerWeeklyKg;
 const MIN_BASE_KCAL_BY_SEX: Record<Sex, number> = sharedRules.minBaseKcalBySex;
 
-export const PROTEIN_G_PER_KG = 1.8;
+const PROTEIN_G_PER_KG = 1.8;
 const KCAL_PER_KG_BY_SEX: Record<Sex, number> = { m: 31, f: 28 };
 
 export interface FoodTargets {

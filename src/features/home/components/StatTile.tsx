@@ -5,11 +5,10 @@ import { Sparkline } from '../../../components/charts/Sparkline';
 import { useMeasuredWidth } from '../../../components/charts/useMeasuredWidth';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
+import { MISSING_VALUE } from '../../../constants/text';
 import { colors, spacing } from '../../../constants/theme';
 
 const MIN_SPARKLINE_WIDTH = 24;
-const NO_VALUE = '—';
-
 interface StatTileProps {
   label: string;
   /** Null shows a dash, and `caption` then says what is missing. */
@@ -43,7 +42,7 @@ export function StatTile({
           color={hasValue ? colors.text : colors.textSecondary}
           maxFontSizeMultiplier={1.5}
         >
-          {value ?? NO_VALUE}
+          {value ?? MISSING_VALUE}
         </AppText>
         <View onLayout={recordWidth} style={styles.sparkline}>
           {hasValue && sparklineWidth >= MIN_SPARKLINE_WIDTH && (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatStrip } from '../../../components/common/StatStrip';
+import { MISSING_VALUE } from '../../../constants/text';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUnits, selectWorkouts } from '../../../store/rows/selectors';
@@ -33,11 +34,11 @@ export function ProfileStats(): ReactElement {
         stats={[
           {
             label: t('body.bodyweight'),
-            value: bodyEntry ? formatWeight(bodyEntry.weightKg, unit) : '—',
+            value: bodyEntry ? formatWeight(bodyEntry.weightKg, unit) : MISSING_VALUE,
           },
           {
             label: t('body.bodyFat'),
-            value: bodyFatPoint ? formatPercent(bodyFatPoint.value, 1) : '—',
+            value: bodyFatPoint ? formatPercent(bodyFatPoint.value, 1) : MISSING_VALUE,
           },
         ]}
       />
