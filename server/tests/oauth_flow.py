@@ -35,3 +35,7 @@ def obtain_proof(browser, email="sam@example.com", **form):
 
 def sign_in_with_provider(browser, email="sam@example.com", **form):
     return browser.post("/auth/oauth/exchange", json=obtain_proof(browser, email, **form))
+
+
+def link_identity(client, email="sam@example.com", **form):
+    return client.post("/account/identities", json=obtain_proof(client, email, **form))

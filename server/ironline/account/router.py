@@ -1,5 +1,3 @@
-from collections.abc import Iterable, Mapping
-
 from fastapi import APIRouter, BackgroundTasks
 
 from ironline.account.credentials import reauthenticate, replace_password
@@ -7,13 +5,12 @@ from ironline.account.deletion import erase_account
 from ironline.account.schemas import Account, PasswordChange, Reauthentication
 from ironline.auth.dependencies import CurrentCaller, CurrentUserId
 from ironline.auth.service import load_user
+from ironline.auth.sessions import load_login_session
 from ironline.dependencies import DatabaseDep, EventHubDep, RateLimiterDep, SettingsDep
-from ironline.oauth.client import revoke_refresh_token
+from ironline.oauth.client import revoke_refresh_tokens
 from ironline.oauth.dependencies import ProvidersDep
 from ironline.oauth.grants import redeem_grant
 from ironline.oauth.identities import add_identity, load_identities, remove_identity
-from ironline.oauth.models import OAuthIdentity
-from ironline.oauth.providers import OAuthProvider
 from ironline.oauth.schemas import OauthProof
 from ironline.rate_limits import RateLimit
 
@@ -48,7 +45,7 @@ def delete_account(
     rate_limiter.check(REAUTHENTICATIONS_PER_USER, user_id)
     reauthenticate(database, settings, user_id, body)
     identities = erase_account(database, settings, hub, user_id)
-    background_tasks.add_task(_revoke_identities, providers, identities)
+    background_tasks.add_task(revoke_refresh_tokens, providers, identities)
 
 
 @router.put("/password", status_code=204)
@@ -66,11 +63,13 @@ def change_password(
 
 @router.post("/identities", status_code=204)
 def link_identity(
-    body: OauthProof, user_id: CurrentUserId, database: DatabaseDep, settings: SettingsDep
+    body: OauthProof, caller: CurrentCaller, database: DatabaseDep, settings: SettingsDep
 ) -> None:
     grant = redeem_grant(database, settings, body)
     with database.write() as session:
-        add_identity(session, user_id, grant)
+        # A password reset since authentication must not be followed by a new identity.
+        load_login_session(session, caller)
+        add_identity(session, load_user(session, caller.user_id), grant)
 
 
 @router.delete("/identities/{provider}", status_code=204)
@@ -83,12 +82,4 @@ def unlink_identity(
 ) -> None:
     with database.write() as session:
         identity = remove_identity(session, load_user(session, user_id), provider)
-    background_tasks.add_task(_revoke_identities, providers, [identity])
-
-
-async def _revoke_identities(
-    providers: Mapping[str, OAuthProvider], identities: Iterable[OAuthIdentity]
-) -> None:
-    for identity in identities:
-        if identity.refresh_token and identity.provider in providers:
-            await revoke_refresh_token(providers[identity.provider], identity.refresh_token)
+    background_tasks.add_task(revoke_refresh_tokens, providers, [identity])

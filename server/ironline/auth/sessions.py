@@ -39,10 +39,16 @@ def open_session(session: Session, settings: Settings, user: User) -> AuthSessio
     return auth_session
 
 
-def extend_session(session: Session, settings: Settings, caller: Caller) -> AuthSession:
+def load_login_session(session: Session, caller: Caller) -> LoginSession:
+    """Return the caller's row, which another request can have revoked since authentication."""
     login_session = session.get(LoginSession, caller.session_id)
     if login_session is None:
         raise InvalidTokenError("session was revoked")
+    return login_session
+
+
+def extend_session(session: Session, settings: Settings, caller: Caller) -> AuthSession:
+    login_session = load_login_session(session, caller)
     return _issue_token(settings, session.get_one(User, caller.user_id), login_session)
 
 

@@ -1,5 +1,6 @@
 """The server's side of the conversation with a provider, through Authlib."""
 
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 
 import httpx2
@@ -8,6 +9,7 @@ from authlib.integrations.starlette_client import OAuth, OAuthError, StarletteOA
 from fastapi import Request
 from fastapi.responses import RedirectResponse
 
+from ironline.oauth.models import OAuthIdentity
 from ironline.oauth.providers import OAuthProvider
 
 PROVIDER_TIMEOUT_SECONDS = 10
@@ -63,7 +65,15 @@ async def fetch_identity(provider: OAuthProvider, request: Request) -> ProviderI
     )
 
 
-async def revoke_refresh_token(provider: OAuthProvider, refresh_token: str) -> None:
+async def revoke_refresh_tokens(
+    providers: Mapping[str, OAuthProvider], identities: Iterable[OAuthIdentity]
+) -> None:
+    for identity in identities:
+        if identity.refresh_token and identity.provider in providers:
+            await _revoke_refresh_token(providers[identity.provider], identity.refresh_token)
+
+
+async def _revoke_refresh_token(provider: OAuthProvider, refresh_token: str) -> None:
     """A failure is logged only, since the identity is already deleted."""
     if provider.revocation_url is None:
         return

@@ -33,12 +33,12 @@ def find_or_create_user(session: Session, grant: OAuthGrant) -> User:
     if grant.verified_email is None:
         raise EmailNotVerifiedError(f"provider {grant.provider} returned no verified email")
     user = create_user(session, grant.verified_email, password_hash=None)
-    add_identity(session, user.id, grant)
+    add_identity(session, user, grant)
     return user
 
 
-def add_identity(session: Session, user_id: str, grant: OAuthGrant) -> None:
-    if any(identity.provider == grant.provider for identity in load_identities(session, user_id)):
+def add_identity(session: Session, user: User, grant: OAuthGrant) -> None:
+    if any(identity.provider == grant.provider for identity in load_identities(session, user.id)):
         raise ProviderAlreadyLinkedError(f"provider {grant.provider} is already linked")
     if find_identity(session, grant):
         raise IdentityTakenError("identity is linked to another account")
@@ -46,8 +46,9 @@ def add_identity(session: Session, user_id: str, grant: OAuthGrant) -> None:
         OAuthIdentity(
             issuer=grant.issuer,
             subject=grant.subject,
-            user_id=user_id,
+            user_id=user.id,
             provider=grant.provider,
+            has_account_email=grant.verified_email == user.email,
             refresh_token=grant.refresh_token,
         )
     )
@@ -61,3 +62,16 @@ def remove_identity(session: Session, user: User, provider_name: str) -> OAuthId
         raise LastSignInMethodError(f"provider {provider_name} is the only way to sign in")
     session.delete(identities[provider_name])
     return identities[provider_name]
+
+
+def remove_identities_of_other_emails(session: Session, user_id: str) -> list[OAuthIdentity]:
+    """Unlink and return each identity that may belong to someone other than the email's owner.
+
+    Sign-up does not verify the email, so whoever linked such an identity may not own the address.
+    """
+    identities = [
+        identity for identity in load_identities(session, user_id) if not identity.has_account_email
+    ]
+    for identity in identities:
+        session.delete(identity)
+    return identities

@@ -15,6 +15,8 @@ class OAuthIdentity(Base):
     subject: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[str] = create_user_id_column()
     provider: Mapped[str]
+    # Whether the provider verified the account's own email when the identity was linked.
+    has_account_email: Mapped[bool]
     # Kept only for a provider that requires revocation when the account is deleted.
     refresh_token: Mapped[str | None]
 

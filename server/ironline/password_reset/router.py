@@ -9,6 +9,8 @@ from ironline.dependencies import (
     RateLimiterDep,
     SettingsDep,
 )
+from ironline.oauth.client import revoke_refresh_tokens
+from ironline.oauth.dependencies import ProvidersDep
 from ironline.password_reset.schemas import PasswordResetConfirmation, PasswordResetRequest
 from ironline.password_reset.service import reset_password, send_reset_code
 from ironline.rate_limits import RateLimit
@@ -40,10 +42,14 @@ def request_password_reset(
 def confirm_password_reset(
     body: PasswordResetConfirmation,
     address: ClientAddress,
+    background_tasks: BackgroundTasks,
     database: DatabaseDep,
     settings: SettingsDep,
     hub: EventHubDep,
+    providers: ProvidersDep,
     rate_limiter: RateLimiterDep,
 ) -> AuthSession:
     rate_limiter.check(RESET_CALLS_PER_ADDRESS, address)
-    return reset_password(database, settings, hub, body)
+    auth_session, unlinked_identities = reset_password(database, settings, hub, body)
+    background_tasks.add_task(revoke_refresh_tokens, providers, unlinked_identities)
+    return auth_session

@@ -15,6 +15,8 @@ from ironline.database import Database
 from ironline.emails.templates import EmailText, render_email
 from ironline.errors import ApiError
 from ironline.mailer import Mailer
+from ironline.oauth.identities import remove_identities_of_other_emails
+from ironline.oauth.models import OAuthIdentity
 from ironline.password_reset.models import PasswordResetCode
 from ironline.password_reset.schemas import (
     CODE_LENGTH,
@@ -41,8 +43,11 @@ async def send_reset_code(
 
 def reset_password(
     database: Database, settings: Settings, hub: EventHub, confirmation: PasswordResetConfirmation
-) -> AuthSession:
-    """Set the new password, revoke every session and open a new one."""
+) -> tuple[AuthSession, list[OAuthIdentity]]:
+    """Set the new password and end everyone else's access.
+
+    Return a new session, and the identities that were unlinked.
+    """
     password_hash = hash_password(settings, confirmation.new_password)
     code_digest = compute_digest(settings, confirmation.code)
     with database.write() as session:
@@ -52,10 +57,11 @@ def reset_password(
             session.commit()
             raise InvalidResetCodeError("code is incorrect, expired or already used")
         user.password_hash = password_hash
+        unlinked_identities = remove_identities_of_other_emails(session, user.id)
         revoked_session_ids = revoke_user_sessions(session, user.id)
         auth_session = open_session(session, settings, user)
     hub.close_sessions(revoked_session_ids)
-    return auth_session
+    return auth_session, unlinked_identities
 
 
 def _issue_code(

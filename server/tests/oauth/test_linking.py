@@ -1,9 +1,7 @@
+from ironline.account import router
+from ironline.oauth.grants import redeem_grant
 from tests.client import SignedInClient
-from tests.oauth_flow import obtain_proof, sign_in_with_provider
-
-
-def link_identity(client, email="sam@example.com"):
-    return client.post("/account/identities", json=obtain_proof(client, email))
+from tests.oauth_flow import link_identity, sign_in_with_provider
 
 
 def test_linked_identity_signs_in_to_the_account(client, anonymous_client):
@@ -56,3 +54,17 @@ def test_only_sign_in_method_cannot_be_unlinked(app, anonymous_client):
     client = SignedInClient(app, sign_in_with_provider(anonymous_client).json())
 
     assert client.delete("/account/identities/local").json()["code"] == "last_sign_in_method"
+
+
+def test_session_that_is_revoked_during_the_request_links_nothing(
+    client, second_device, monkeypatch
+):
+    def log_out_and_redeem_grant(*arguments):
+        client.post("/auth/logout")
+        return redeem_grant(*arguments)
+
+    monkeypatch.setattr(router, "redeem_grant", log_out_and_redeem_grant)
+
+    link_identity(client)
+
+    assert second_device.get("/account").json()["linkedProviders"] == []

@@ -62,7 +62,7 @@ def test_every_migration_can_be_reverted(config, database_path):
 
 
 def test_upgrade_keeps_the_rows_of_the_first_revision(config, database_path):
-    command.upgrade(config, "core")
+    command.upgrade(config, "initial")
     insert_user_with_session(database_path)
 
     migrate_database(f"sqlite:///{database_path}")

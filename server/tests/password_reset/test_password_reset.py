@@ -6,6 +6,7 @@ import time_machine
 
 from ironline.clock import get_utc_now
 from tests.client import PASSWORD
+from tests.oauth_flow import link_identity, sign_in_with_provider
 
 NEW_PASSWORD = "a new password"
 
@@ -47,6 +48,37 @@ def test_reset_revokes_existing_tokens(client, request_code, confirm_code):
     confirm_code(request_code())
 
     assert client.get("/account").status_code == 401
+
+
+def test_reset_ends_the_access_of_an_identity_with_another_email(
+    anonymous_client, client, request_code, confirm_code
+):
+    link_identity(client, "other@example.com").raise_for_status()
+
+    confirm_code(request_code())
+
+    auth_session = sign_in_with_provider(anonymous_client, "other@example.com").json()
+    assert auth_session["userId"] != client.user_id
+
+
+def test_reset_revokes_the_refresh_token_of_an_unlinked_identity(
+    client, local_provider, request_code, confirm_code
+):
+    link_identity(client, "other@example.com")
+
+    confirm_code(request_code())
+
+    assert local_provider.revoked_tokens == ["refresh:subject:other@example.com"]
+
+
+def test_reset_keeps_an_identity_with_the_email_of_the_account(
+    anonymous_client, client, request_code, confirm_code
+):
+    link_identity(client, client.email)
+
+    confirm_code(request_code())
+
+    assert sign_in_with_provider(anonymous_client, client.email).json()["userId"] == client.user_id
 
 
 def test_code_works_once(request_code, confirm_code):

@@ -1,9 +1,9 @@
-"""Create accounts, synced rows and statistics"""
+"""Create the schema"""
 
 import sqlalchemy as sa
 from alembic import op
 
-revision = "core"
+revision = "initial"
 down_revision = None
 
 
@@ -55,6 +55,19 @@ def upgrade() -> None:
         sqlite_with_rowid=False,
     )
     op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.String(), nullable=False),
+        sa.Column("blocked_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"])
+    op.create_table(
         "body_entries",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
@@ -66,9 +79,21 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_body_entries")),
     )
-    with op.batch_alter_table("body_entries", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_body_entries_user_id"), ["user_id"], unique=False)
-
+    op.create_index(op.f("ix_body_entries_user_id"), "body_entries", ["user_id"])
+    op.create_table(
+        "crews",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("invite_code", sa.String(), nullable=False),
+        sa.Column("owner_id", sa.String(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_crews_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_crews")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_crews_invite_code")),
+    )
+    op.create_index(op.f("ix_crews_owner_id"), "crews", ["owner_id"])
     op.create_table(
         "dots_snapshots",
         sa.Column("user_id", sa.String(), nullable=False),
@@ -156,9 +181,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_exercises")),
     )
-    with op.batch_alter_table("exercises", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_exercises_user_id"), ["user_id"], unique=False)
-
+    op.create_index(op.f("ix_exercises_user_id"), "exercises", ["user_id"])
     op.create_table(
         "food_settings",
         sa.Column(
@@ -175,6 +198,37 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_food_settings")),
     )
     op.create_table(
+        "jobs",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "food_adjustment",
+                "photo_notes",
+                "form_check",
+                name="jobkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "done", "failed", name="jobstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("params", sa.JSON(), nullable=False),
+        sa.Column("result", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("error_code", sa.String(), nullable=True),
+        sa.Column("queued_at", sa.DateTime(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_jobs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+    )
+    op.create_index(op.f("ix_jobs_user_id"), "jobs", ["user_id"])
+    op.create_table(
         "login_sessions",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("expires_at", sa.DateTime(), nullable=False),
@@ -184,9 +238,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_login_sessions")),
     )
-    with op.batch_alter_table("login_sessions", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_login_sessions_user_id"), ["user_id"], unique=False)
-
+    op.create_index(op.f("ix_login_sessions_user_id"), "login_sessions", ["user_id"])
     op.create_table(
         "meals",
         sa.Column("id", sa.String(), nullable=False),
@@ -201,9 +253,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_meals")),
     )
-    with op.batch_alter_table("meals", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_meals_user_id"), ["user_id"], unique=False)
-
+    op.create_index(op.f("ix_meals_user_id"), "meals", ["user_id"])
     op.create_table(
         "muscle_scores",
         sa.Column("user_id", sa.String(), nullable=False),
@@ -243,6 +293,7 @@ def upgrade() -> None:
         sa.Column("subject", sa.String(), nullable=False),
         sa.Column("user_id", sa.String(), nullable=False),
         sa.Column("provider", sa.String(), nullable=False),
+        sa.Column("has_account_email", sa.Boolean(), nullable=False),
         sa.Column("refresh_token", sa.String(), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_oauth_identities_user_id"), ondelete="CASCADE"
@@ -251,6 +302,48 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "user_id", "provider", name=op.f("uq_oauth_identities_user_id_provider")
         ),
+    )
+    op.create_table(
+        "partner_links",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("from_id", sa.String(), nullable=False),
+        sa.Column("to_id", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested", "accepted", "declined", name="linkstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("compatibility", sa.Integer(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["from_id"], ["users.id"], name=op.f("fk_partner_links_from_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_id"], ["users.id"], name=op.f("fk_partner_links_to_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_partner_links")),
+        sa.UniqueConstraint("from_id", "to_id", name=op.f("uq_partner_links_from_id_to_id")),
+    )
+    op.create_index(op.f("ix_partner_links_to_id"), "partner_links", ["to_id"])
+    op.create_table(
+        "partner_settings",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("discoverable", sa.Boolean(), nullable=False),
+        sa.Column("gym_lat", sa.Double(), nullable=True),
+        sa.Column("gym_lng", sa.Double(), nullable=True),
+        sa.Column("gym_city_name", sa.String(), nullable=True),
+        sa.Column("contact_line", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_partner_settings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_partner_settings")),
+    )
+    op.create_index(
+        op.f("ix_partner_settings_discoverable_gym_lat_gym_lng_user_id"),
+        "partner_settings",
+        ["discoverable", "gym_lat", "gym_lng", "user_id"],
     )
     op.create_table(
         "password_reset_codes",
@@ -292,11 +385,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_planned_training_days")),
     )
-    with op.batch_alter_table("planned_training_days", schema=None) as batch_op:
-        batch_op.create_index(
-            batch_op.f("ix_planned_training_days_user_id"), ["user_id"], unique=False
-        )
-
+    op.create_index(op.f("ix_planned_training_days_user_id"), "planned_training_days", ["user_id"])
     op.create_table(
         "profiles",
         sa.Column("display_name", sa.String(), nullable=False),
@@ -351,9 +440,25 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_recovery_checkins")),
     )
-    with op.batch_alter_table("recovery_checkins", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_recovery_checkins_user_id"), ["user_id"], unique=False)
-
+    op.create_index(op.f("ix_recovery_checkins_user_id"), "recovery_checkins", ["user_id"])
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("reporter_id", sa.String(), nullable=False),
+        sa.Column("reported_id", sa.String(), nullable=False),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.Column("details", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["reported_id"], ["users.id"], name=op.f("fk_reports_reported_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_reported_id"), "reports", ["reported_id"])
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"])
     op.create_table(
         "restored_versions",
         sa.Column("user_id", sa.String(), nullable=False),
@@ -376,9 +481,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_routines")),
     )
-    with op.batch_alter_table("routines", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_routines_user_id"), ["user_id"], unique=False)
-
+    op.create_index(op.f("ix_routines_user_id"), "routines", ["user_id"])
     op.create_table(
         "row_versions",
         sa.Column("row_id", sa.String(), nullable=False),
@@ -482,13 +585,118 @@ def upgrade() -> None:
             "user_id", "import_key", name=op.f("uq_workout_sessions_user_id_import_key")
         ),
     )
-    with op.batch_alter_table("workout_sessions", schema=None) as batch_op:
-        batch_op.create_index(
-            batch_op.f("ix_workout_sessions_user_id_date_status"),
-            ["user_id", "date", "status"],
-            unique=False,
-        )
-
+    op.create_index(
+        op.f("ix_workout_sessions_user_id_date_status"),
+        "workout_sessions",
+        ["user_id", "date", "status"],
+    )
+    op.create_table(
+        "crew_members",
+        sa.Column("crew_id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(), nullable=False),
+        sa.Column("joined_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["crew_id"], ["crews.id"], name=op.f("fk_crew_members_crew_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_crew_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("crew_id", "user_id", name=op.f("pk_crew_members")),
+    )
+    op.create_index(op.f("ix_crew_members_user_id"), "crew_members", ["user_id"])
+    op.create_table(
+        "form_checks",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("exercise_id", sa.String(), nullable=False),
+        sa.Column(
+            "lift",
+            sa.Enum(
+                "bench",
+                "deadlift",
+                "squat",
+                "row",
+                "overhead_press",
+                name="trackedlift",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("video_path", sa.String(), nullable=False),
+        sa.Column("job_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["jobs.id"], name=op.f("fk_form_checks_job_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_form_checks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_form_checks")),
+        sa.UniqueConstraint("job_id", name=op.f("uq_form_checks_job_id")),
+    )
+    op.create_index(op.f("ix_form_checks_user_id"), "form_checks", ["user_id"])
+    op.create_table(
+        "hearts",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("from_id", sa.String(), nullable=False),
+        sa.Column("session_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["from_id"], ["users.id"], name=op.f("fk_hearts_from_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["workout_sessions.id"],
+            name=op.f("fk_hearts_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hearts")),
+        sa.UniqueConstraint("session_id", "from_id", name=op.f("uq_hearts_session_id_from_id")),
+    )
+    op.create_index(op.f("ix_hearts_from_id"), "hearts", ["from_id"])
+    op.create_table(
+        "past_crew_memberships",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("crew_id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("joined_on", sa.Date(), nullable=False),
+        sa.Column("left_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["crew_id"],
+            ["crews.id"],
+            name=op.f("fk_past_crew_memberships_crew_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_past_crew_memberships_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_past_crew_memberships")),
+    )
+    op.create_index(op.f("ix_past_crew_memberships_crew_id"), "past_crew_memberships", ["crew_id"])
+    op.create_index(op.f("ix_past_crew_memberships_user_id"), "past_crew_memberships", ["user_id"])
+    op.create_table(
+        "photo_checkins",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("image_path", sa.String(), nullable=False),
+        sa.Column("job_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["jobs.id"], name=op.f("fk_photo_checkins_job_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_photo_checkins_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photo_checkins")),
+        sa.UniqueConstraint("job_id", name=op.f("uq_photo_checkins_job_id")),
+    )
+    op.create_index(op.f("ix_photo_checkins_user_id"), "photo_checkins", ["user_id"])
     op.create_table(
         "set_entries",
         sa.Column("workout_id", sa.String(), nullable=False),
@@ -535,49 +743,36 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("workout_exercises")
     op.drop_table("set_entries")
-    with op.batch_alter_table("workout_sessions", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_workout_sessions_user_id_date_status"))
-
+    op.drop_table("photo_checkins")
+    op.drop_table("past_crew_memberships")
+    op.drop_table("hearts")
+    op.drop_table("form_checks")
+    op.drop_table("crew_members")
     op.drop_table("workout_sessions")
     op.drop_table("training_settings")
     op.drop_table("stats_summaries")
     op.drop_table("row_versions")
-    with op.batch_alter_table("routines", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_routines_user_id"))
-
     op.drop_table("routines")
     op.drop_table("restored_versions")
-    with op.batch_alter_table("recovery_checkins", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_recovery_checkins_user_id"))
-
+    op.drop_table("reports")
     op.drop_table("recovery_checkins")
     op.drop_table("profiles")
-    with op.batch_alter_table("planned_training_days", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_planned_training_days_user_id"))
-
     op.drop_table("planned_training_days")
     op.drop_table("personal_records")
     op.drop_table("password_reset_codes")
+    op.drop_table("partner_settings")
+    op.drop_table("partner_links")
     op.drop_table("oauth_identities")
     op.drop_table("muscle_scores")
-    with op.batch_alter_table("meals", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_meals_user_id"))
-
     op.drop_table("meals")
-    with op.batch_alter_table("login_sessions", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_login_sessions_user_id"))
-
     op.drop_table("login_sessions")
+    op.drop_table("jobs")
     op.drop_table("food_settings")
-    with op.batch_alter_table("exercises", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_exercises_user_id"))
-
     op.drop_table("exercises")
     op.drop_table("dots_snapshots")
-    with op.batch_alter_table("body_entries", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_body_entries_user_id"))
-
+    op.drop_table("crews")
     op.drop_table("body_entries")
+    op.drop_table("blocks")
     op.drop_table("applied_operations")
     op.drop_table("users")
     op.drop_table("oauth_grants")
