@@ -1,6 +1,7 @@
 """BlazePose's landmark model, which locates the joints of the person in a region."""
 
 from dataclasses import dataclass
+from itertools import product
 from pathlib import Path
 from typing import Literal
 
@@ -18,7 +19,7 @@ MIN_PRESENCE = 0.5
 HIP_CENTER_INDEX = 33
 BODY_TOP_INDEX = 34
 CONVERGENCE_PASS_COUNT = 4
-HEATMAP_RADIUS = 3
+HEATMAP_WINDOW_OFFSETS = np.array(list(product(range(-3, 4), repeat=2)))
 MIN_HEATMAP_CONFIDENCE = 0.5
 
 
@@ -36,21 +37,20 @@ class PoseEstimate:
 def refine_points(unit_points: FloatArray, heatmap_logits: FloatArray) -> FloatArray:
     """Moves each point to the centroid of its heatmap nearby, which is steadier."""
     heatmap_size = len(heatmap_logits)
+    cells = (unit_points * heatmap_size).astype(int)
+    # Shape (points, window cells, 2), as column and row.
+    windows = cells[:, np.newaxis] + HEATMAP_WINDOW_OFFSETS
+    is_inside = ((windows >= 0) & (windows < heatmap_size)).all(axis=2)
+    columns, rows = np.clip(windows, 0, heatmap_size - 1).transpose(2, 0, 1)
+    channels = np.arange(len(cells))[:, np.newaxis]
+    weights = apply_sigmoid(heatmap_logits[rows, columns, channels]) * is_inside
+
+    is_on_heatmap = ((cells >= 0) & (cells < heatmap_size)).all(axis=1)
+    is_refined = is_on_heatmap & (weights.max(axis=1) >= MIN_HEATMAP_CONFIDENCE)
+    shares = weights[is_refined] / weights[is_refined].sum(axis=1, keepdims=True)
     refined_points = unit_points.copy()
-    for index, (column, row) in enumerate((unit_points * heatmap_size).astype(int)):
-        if not (0 <= column < heatmap_size and 0 <= row < heatmap_size):
-            continue
-        top, left = max(row - HEATMAP_RADIUS, 0), max(column - HEATMAP_RADIUS, 0)
-        weights = apply_sigmoid(
-            heatmap_logits[
-                top : row + HEATMAP_RADIUS + 1, left : column + HEATMAP_RADIUS + 1, index
-            ]
-        )
-        if weights.max() < MIN_HEATMAP_CONFIDENCE:
-            continue
-        rows, columns = np.indices(weights.shape)
-        centroid = np.array([(columns * weights).sum(), (rows * weights).sum()]) / weights.sum()
-        refined_points[index] = (centroid + np.array([left, top])) / heatmap_size
+    centroids = (windows[is_refined] * shares[:, :, np.newaxis]).sum(axis=1)
+    refined_points[is_refined] = centroids / heatmap_size
     return refined_points
 
 
