@@ -6,7 +6,14 @@ import type { LanguageCode } from './languages';
 export const TRANSLATION_LOADERS: Partial<Record<LanguageCode, () => object>> = {
   en: () => require('./locales/en.json'),
   es: () => require('./locales/es.json'),
+  'pt-BR': () => require('./locales/pt-BR.json'),
+  fr: () => require('./locales/fr.json'),
   de: () => require('./locales/de.json'),
+  pl: () => require('./locales/pl.json'),
+  ar: () => require('./locales/ar.json'),
+  ja: () => require('./locales/ja.json'),
+  ko: () => require('./locales/ko.json'),
+  'zh-Hans': () => require('./locales/zh-Hans.json'),
 };
 
 export const DATE_LOCALE_LOADERS: Record<LanguageCode, () => Locale> = {
