@@ -17,6 +17,9 @@ from ironline.realtime.hub import EventHub
 from ironline.request_logging import RequestLoggingMiddleware
 from ironline.routers import ROUTERS
 
+# At the default of 700, a pull or an export spends a quarter of its time rescanning live rows.
+GC_ALLOCATION_THRESHOLD = 100_000
+
 
 def create_app(
     settings: Settings,
@@ -34,6 +37,7 @@ def create_app(
         # Every full garbage collection would otherwise scan all imported modules, which doubles
         # the time of a large sync request.
         gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         yield
         database.close()
 

@@ -8,7 +8,7 @@ from ironline.export.records import load_user_data
 from ironline.export.zip_stream import stream_zip
 from ironline.rate_limits import RateLimit
 
-EXPORT_RATE_LIMIT = RateLimit("export", "20/hour")
+EXPORTS_PER_USER = RateLimit("export per user", "20/hour")
 
 router = APIRouter(tags=["export"])
 
@@ -25,7 +25,7 @@ def export_data(
     rate_limiter: RateLimiterDep,
 ) -> ZipResponse:
     """Stream a ZIP archive of the caller's data."""
-    rate_limiter.check(EXPORT_RATE_LIMIT, user_id)
+    rate_limiter.check(EXPORTS_PER_USER, user_id)
     # The transaction ends before streaming, so that a slow download holds no connection.
     with database.read() as session:
         data = load_user_data(session, user_id)

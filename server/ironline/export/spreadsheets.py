@@ -4,6 +4,7 @@ import csv
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from datetime import UTC, datetime, timedelta
 from io import StringIO
+from operator import itemgetter
 
 from ironline.exercises.catalog import load_catalog
 from ironline.exercises.schemas import ExerciseDefinition, ExerciseRow
@@ -52,7 +53,7 @@ def write_workouts_csv(
 
 
 def write_body_csv(entries: Iterable[BodyEntryRow]) -> bytes:
-    return _write_csv(BODY_COLUMNS, (vars(entry) for entry in entries))
+    return _write_csv(BODY_COLUMNS, (_format_fields(vars(entry)) for entry in entries))
 
 
 def _resolve_merges(custom_exercises: Sequence[ExerciseRow]) -> dict[str, ExerciseDefinition]:
@@ -94,14 +95,19 @@ def _list_sets(
             "exercise_notes": entry.notes,
             "superset": entry.superset_group,
         }
+        shared_cells = _format_fields(workout_fields | exercise_fields)
         for set_row in entry.sets:
             set_type = {"set_type": "warmup" if set_row.is_warmup else "normal"}
-            yield workout_fields | exercise_fields | vars(set_row) | set_type
+            yield shared_cells | _format_fields(vars(set_row)) | set_type
 
 
 def _format_instant(timestamp_ms: int) -> str:
     instant = EPOCH + timedelta(milliseconds=timestamp_ms)
     return instant.isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+def _format_fields(fields: Record) -> dict[str, object]:
+    return {name: _format_cell(value) for name, value in fields.items()}
 
 
 def _format_cell(value: object) -> object:
@@ -118,6 +124,6 @@ def _write_csv(columns: Sequence[str], records: Iterable[Record]) -> bytes:
     output = StringIO()
     writer = csv.writer(output)
     writer.writerow(columns)
-    writer.writerows([_format_cell(record[column]) for column in columns] for record in records)
+    writer.writerows(map(itemgetter(*columns), records))
     # Without a byte order mark, Excel does not read the file as UTF-8.
     return output.getvalue().encode("utf-8-sig")
