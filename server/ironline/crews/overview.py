@@ -1,35 +1,27 @@
 """Builds a crew's streak, member status and leaderboards as one member sees them."""
 
-from collections import defaultdict
-from collections.abc import Collection, Sequence
-from datetime import date, datetime, time, timedelta
+from collections.abc import Sequence
+from datetime import datetime, time
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session, aliased
 
-from ironline.clock import get_utc_now
+from ironline.crews.activity import load_streak_status, load_training_user_ids
 from ironline.crews.membership import get_crew_today, load_member_ids
-from ironline.crews.models import Crew, CrewMember, PastCrewMembership
+from ironline.crews.models import Crew, CrewMember
 from ironline.crews.ranks import rank_by_heart_count
 from ironline.crews.schemas import CrewDetail, CrewMemberStatus, CrewSummary, LeaderboardEntry
-from ironline.crews.streak import MembershipPeriod, calculate_crew_streak, get_week_start
-from ironline.enums import WorkoutStatus
+from ironline.crews.streak import get_week_start
 from ironline.feed.models import Heart
 from ironline.feed.visibility import build_crew_workout_condition
 from ironline.moderation.blocks import load_hidden_user_ids
 from ironline.profiles.models import Profile
 from ironline.workouts.models import WorkoutSession
 
-TRAINING_NOW_WINDOW = timedelta(hours=4)
-
 
 def load_crew_summary(session: Session, crew: Crew, viewer_id: str) -> CrewSummary:
-    today = get_crew_today(crew)
-    periods = _load_membership_periods(session, crew.id)
-    trained_ids = {
-        period.user_id for period in periods if get_week_start(today) in period.trained_weeks
-    }
+    streak = load_streak_status(session, crew)
     members = session.execute(
         select(Profile.id, Profile.display_name)
         .join(CrewMember, CrewMember.user_id == Profile.id)
@@ -39,16 +31,16 @@ def load_crew_summary(session: Session, crew: Crew, viewer_id: str) -> CrewSumma
         )
         .order_by(CrewMember.joined_at)
     ).all()
-    training_ids = _load_training_user_ids(session, [member.id for member in members])
+    training_ids = load_training_user_ids(session, [member.id for member in members])
     return CrewSummary(
         id=crew.id,
         name=crew.name,
-        streak_week_count=calculate_crew_streak(periods, today),
+        streak_week_count=streak.week_count,
         members=[
             CrewMemberStatus(
                 user_id=member.id,
                 display_name=member.display_name,
-                has_trained_this_week=member.id in trained_ids,
+                has_trained_this_week=member.id in streak.trained_user_ids,
                 is_training_now=member.id in training_ids,
             )
             for member in members
@@ -70,52 +62,6 @@ def load_crew_detail(session: Session, crew: Crew, viewer_id: str) -> CrewDetail
         hidden_member_ids=hidden_ids if viewer_id == crew.owner_id else [],
         weekly_leaderboard=_load_leaderboard(session, crew.id, summary.members, week_start_time),
         all_time_leaderboard=_load_leaderboard(session, crew.id, summary.members, None),
-    )
-
-
-def _load_membership_periods(session: Session, crew_id: str) -> list[MembershipPeriod]:
-    members = session.scalars(select(CrewMember).where(CrewMember.crew_id == crew_id))
-    past_members = session.scalars(
-        select(PastCrewMembership).where(PastCrewMembership.crew_id == crew_id)
-    )
-    spans: list[tuple[str, date, date | None]] = [
-        *((member.user_id, member.joined_on, None) for member in members),
-        *((member.user_id, member.joined_on, member.left_on) for member in past_members),
-    ]
-    dates_by_user_id = defaultdict(list)
-    for user_id, workout_date in session.execute(
-        select(WorkoutSession.user_id, WorkoutSession.date).where(
-            WorkoutSession.user_id.in_({user_id for user_id, _, _ in spans}),
-            WorkoutSession.status == WorkoutStatus.FINISHED,
-            WorkoutSession.date >= min(joined_on for _, joined_on, _ in spans),
-        )
-    ):
-        dates_by_user_id[user_id].append(workout_date)
-    return [
-        MembershipPeriod(
-            user_id,
-            joined_on,
-            left_on,
-            trained_weeks={
-                get_week_start(workout_date)
-                for workout_date in dates_by_user_id[user_id]
-                if joined_on <= workout_date <= (left_on or date.max)
-            },
-        )
-        for user_id, joined_on, left_on in spans
-    ]
-
-
-def _load_training_user_ids(session: Session, user_ids: Collection[str]) -> set[str]:
-    earliest_start_ms = (get_utc_now() - TRAINING_NOW_WINDOW).timestamp() * 1000
-    return set(
-        session.scalars(
-            select(WorkoutSession.user_id).where(
-                WorkoutSession.user_id.in_(user_ids),
-                WorkoutSession.status == WorkoutStatus.ACTIVE,
-                WorkoutSession.started_at_ms > earliest_start_ms,
-            )
-        )
     )
 
 

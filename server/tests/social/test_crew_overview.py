@@ -1,8 +1,9 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 
 import pytest
 import time_machine
 
+from tests.builders import build_upsert, build_workout
 from tests.social.helpers import (
     create_crew,
     get_crew,
@@ -40,12 +41,22 @@ def start_workout(client, hours_ago):
 
 def test_streak_counts_the_weeks_in_which_every_member_trained(ana, ben):
     crew_id = create_crew_in_may(ana, ben)
-    for date in ["2026-05-26", "2026-06-02", "2026-06-09", "2026-06-16"]:
-        log_workout(ana, date)
-    for date in ["2026-06-07", "2026-06-08"]:
-        log_workout(ben, date)
+    for day in ["2026-05-26", "2026-06-02", "2026-06-09", "2026-06-16"]:
+        log_workout(ana, day)
+    for day in ["2026-06-07", "2026-06-08"]:
+        log_workout(ben, day)
 
     assert get_crew(ana, crew_id)["streakWeekCount"] == 2
+
+
+@pytest.mark.parametrize("week_count", [12, 13, 14, 60])
+def test_long_streak_is_counted_in_full(ana, week_count):
+    with time_machine.travel(WEDNESDAY - timedelta(weeks=100)):
+        crew_id = create_crew(ana)
+    mondays = [date(2026, 6, 8) - timedelta(weeks=index) for index in range(week_count)]
+    ana.sync(*(build_upsert("workout", build_workout(monday)) for monday in mondays))
+
+    assert get_crew(ana, crew_id)["streakWeekCount"] == week_count
 
 
 def test_removing_a_member_does_not_repair_the_streak(ana, ben):
