@@ -18,7 +18,7 @@ from ironline.rate_limits import RateLimit
 from ironline.realtime.events import CREW_CHANGED
 from ironline.schemas import Id
 
-JOIN_RATE_LIMIT = RateLimit("join_crew", "10/hour")
+JOINS_PER_USER = RateLimit("crew join per user", "10/hour")
 JOIN_LIMITS = describe_limits(
     Limit("inviteCode", INVITE_CODE_LENGTH, INVITE_CODE_LENGTH),
     Limit("crewMembers", 1, membership.MAX_CREW_MEMBERS),
@@ -51,7 +51,7 @@ def join_crew(
     hub: EventHubDep,
     rate_limiter: RateLimiterDep,
 ) -> CrewReference:
-    rate_limiter.check(JOIN_RATE_LIMIT, user_id)
+    rate_limiter.check(JOINS_PER_USER, user_id)
     with database.write() as session:
         crew_id = membership.join_by_invite_code(session, user_id, body.invite_code).id
         member_ids = membership.load_member_ids(session, crew_id)

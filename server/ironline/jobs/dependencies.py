@@ -1,13 +1,8 @@
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends
 
+from ironline.dependencies import create_state_getter
 from ironline.jobs.publisher import JobPublisher
 
-
-def get_job_publisher(request: Request) -> JobPublisher:
-    publisher: JobPublisher = request.app.state.job_publisher
-    return publisher
-
-
-JobPublisherDep = Annotated[JobPublisher, Depends(get_job_publisher)]
+JobPublisherDep = Annotated[JobPublisher, Depends(create_state_getter("job_publisher"))]

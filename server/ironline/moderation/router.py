@@ -15,7 +15,7 @@ from ironline.rate_limits import RateLimit
 from ironline.realtime.events import CREW_CHANGED, PARTNER_LINK_CHANGED
 from ironline.schemas import Id
 
-REPORT_RATE_LIMIT = RateLimit("report", "10/day")
+REPORTS_PER_USER = RateLimit("report per user", "10/day")
 
 router = APIRouter(tags=["moderation"])
 
@@ -52,7 +52,7 @@ def report_user(
     rate_limiter: RateLimiterDep,
     background_tasks: BackgroundTasks,
 ) -> None:
-    rate_limiter.check(REPORT_RATE_LIMIT, user_id)
+    rate_limiter.check(REPORTS_PER_USER, user_id)
     with database.write() as session:
         service.add_report(session, user_id, body)
         email_body = service.build_report_email(session, user_id, body)

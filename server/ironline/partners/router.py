@@ -27,8 +27,8 @@ from ironline.realtime.events import PARTNER_LINK_CHANGED
 from ironline.schemas import Id
 
 # Each move yields new distances, from which another lifter's gym could be located.
-GYM_LOCATION_RATE_LIMIT = RateLimit("gym_location", "20/day")
-PARTNER_REQUEST_RATE_LIMIT = RateLimit("partner_request", "50/day")
+LOCATION_CHANGES_PER_USER = RateLimit("gym location change per user", "20/day")
+REQUESTS_PER_USER = RateLimit("partner request per user", "50/day")
 
 router = APIRouter(tags=["partners"])
 
@@ -56,7 +56,7 @@ def set_gym_location(
     database: DatabaseDep,
     rate_limiter: RateLimiterDep,
 ) -> None:
-    rate_limiter.check(GYM_LOCATION_RATE_LIMIT, user_id)
+    rate_limiter.check(LOCATION_CHANGES_PER_USER, user_id)
     gym, city_name = settings.resolve_location(body)
     with database.write() as session:
         settings.save_gym_location(session, user_id, gym, city_name)
@@ -103,7 +103,7 @@ def update_partner_link(
     """Request, accept or decline. A request that crosses the other user's accepts it."""
     with database.write() as session:
         if body.action == "request":
-            rate_limiter.check(PARTNER_REQUEST_RATE_LIMIT, user_id)
+            rate_limiter.check(REQUESTS_PER_USER, user_id)
             link_state = links.request_link(session, user_id, body.user_id)
         else:
             answer = LinkStatus.ACCEPTED if body.action == "accept" else LinkStatus.DECLINED
