@@ -3,7 +3,6 @@ import concurrently, { type CloseEvent } from 'concurrently';
 import { readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import {
@@ -12,8 +11,7 @@ import {
   PREVIEW_DIRECTORY,
   REPOSITORY_ROOT,
 } from './commands';
-
-const POLL_INTERVAL_MS = 250;
+import { waitForUrl } from './waitForUrl';
 
 const { values: options } = parseArgs({
   options: {
@@ -24,18 +22,6 @@ const { values: options } = parseArgs({
     'job-stand-in': { type: 'string' },
   },
 });
-
-/** Resolves once `url` answers with a 2xx status. The polling does not keep the process alive. */
-async function waitForUrl(url: string): Promise<void> {
-  while (
-    !(await fetch(url).then(
-      ({ ok }) => ok,
-      () => false,
-    ))
-  ) {
-    await sleep(POLL_INTERVAL_MS, undefined, { ref: false });
-  }
-}
 
 function getNetworkAddress(): string {
   const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);

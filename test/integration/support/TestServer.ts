@@ -8,7 +8,8 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { REPOSITORY_ROOT, waitForUrl } from '../../../dev/scripts/commands';
+import { REPOSITORY_ROOT } from '../../../dev/scripts/commands';
+import { waitForUrl } from '../../../dev/scripts/waitForUrl';
 import type { AuthSession } from '../../../src/api/api.generated';
 import { TestPhone } from './TestPhone';
 import type { SendRequest } from './TestPhone';
