@@ -2,17 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, opacities, radii, withOpacity } from '../../constants/theme';
+import { getInitials } from '../../domain/names';
 import { AppText } from './AppText';
 
 const AVATAR_COLORS = [colors.violet, colors.orange, colors.blue, colors.green, colors.yellow];
-
-function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words
-    .map(([firstCharacter]) => firstCharacter)
-    .join('')
-    .toUpperCase();
-}
 
 function getColorForName(name: string): string {
   const hash = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);

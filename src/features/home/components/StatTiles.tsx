@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../../constants/theme';
 import { convertFromKg } from '../../../domain/units';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { selectToday } from '../../../store/clock/clockSlice';
 import type { HomeData } from '../../../store/home/selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUnits } from '../../../store/rows/selectors';
@@ -13,9 +14,10 @@ import { StatTile } from './StatTile';
 
 export function StatTiles({ dots, weight }: Pick<HomeData, 'dots' | 'weight'>): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatFixed, formatSigned, formatWithUnit } = useFormatters();
+  const { formatFixed, formatRelativeDay, formatSigned, formatWithUnit } = useFormatters();
   const navigation = useNavigation();
   const unit = useAppSelector(selectUnits);
+  const today = useAppSelector(selectToday);
   const { latestEntry, weeklyRateKg } = weight;
 
   function openAnalytics(segment: 'dots' | 'body'): void {
@@ -24,7 +26,7 @@ export function StatTiles({ dots, weight }: Pick<HomeData, 'dots' | 'weight'>): 
 
   function getWeightCaption(): string {
     if (latestEntry === null) return t('home.weightMissing');
-    if (weeklyRateKg === null) return formatDate(latestEntry.date);
+    if (weeklyRateKg === null) return formatRelativeDay(latestEntry.date, today);
     const weeklyRate = formatSigned(convertFromKg(weeklyRateKg, unit));
     return t('analytics.body.weightRate', { weight: formatWithUnit(weeklyRate, unit) });
   }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LargeHeader } from '../../../components/common/LargeHeader';
 import { Screen } from '../../../components/common/Screen';
+import { getFirstName } from '../../../domain/names';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { selectToday } from '../../../store/clock/clockSlice';
 import { selectHomeData } from '../../../store/home/selectors';
@@ -31,7 +32,7 @@ export function HomeScreen(): ReactElement | null {
       header={
         <LargeHeader
           overline={formatDate(today, 'weekdayDayMonth')}
-          title={t('home.greeting', { name: profile.displayName })}
+          title={t('home.greeting', { name: getFirstName(profile.displayName) })}
           actions={
             <>
               <SyncIndicator />
