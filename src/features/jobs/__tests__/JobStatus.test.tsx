@@ -112,6 +112,28 @@ describe('a job', () => {
     expect(onDone).toHaveBeenCalled();
   });
 
+  it('shows as failed after 2 minutes without an answer from the server', async () => {
+    const { api } = await renderJob();
+    api.isReachable = false;
+
+    await advanceSeconds(120);
+
+    expect(screen.getByText('It took longer than 2 minutes.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
+  });
+
+  it('delivers a result that arrives after the app’s own timeout', async () => {
+    const { api, onDone } = await renderJob();
+    api.isReachable = false;
+    await advanceSeconds(120);
+
+    api.isReachable = true;
+    api.isDone = true;
+    await advanceSeconds(6);
+
+    expect(onDone).toHaveBeenCalledTimes(1);
+  });
+
   it('shows "Needs connection" while the server is unreachable', async () => {
     const { api } = await renderJob();
     api.isReachable = false;

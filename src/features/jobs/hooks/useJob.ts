@@ -10,6 +10,7 @@ import {
 import { getErrorCode, isConnectionError } from '../../../api/errors';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsOnline } from '../../../store/sync/selectors';
+import { useHasTimedOut } from './useHasTimedOut';
 
 const POLLING_INTERVAL_SECONDS = 5;
 
@@ -37,7 +38,11 @@ export function useJob(jobId: string | null, onDone?: () => void): Job {
   const [retryJob, retryResult] = useRetryJobMutation();
 
   const isRefused = query.error !== undefined && !isConnectionError(query.error);
-  const status = isRefused ? 'failed' : (job?.status ?? 'pending');
+  const serverStatus = isRefused ? 'failed' : (job?.status ?? 'pending');
+  const isPolling = jobId !== null && serverStatus === 'pending';
+  // The server reports the timeout too, but only if it answers. A late result still replaces this.
+  const hasTimedOut = useHasTimedOut(isPolling ? `${jobId}:${retryResult.requestId}` : null);
+  const status = hasTimedOut ? 'failed' : serverStatus;
 
   const notifyDone = useEffectEvent(() => onDone?.());
   useEffect(() => {
@@ -45,11 +50,12 @@ export function useJob(jobId: string | null, onDone?: () => void): Job {
   }, [jobId, status]);
 
   const requestError = query.error ?? retryResult.error;
+  const serverErrorCode = requestError ? getErrorCode(requestError) : (job?.errorCode ?? null);
   return {
     status,
-    errorCode: requestError ? getErrorCode(requestError) : (job?.errorCode ?? null),
+    errorCode: hasTimedOut ? 'job_timeout' : serverErrorCode,
     isOffline: !isOnline || isConnectionError(query.error),
-    isRetrying: retryResult.isLoading || (status === 'failed' && query.isFetching),
+    isRetrying: retryResult.isLoading || (serverStatus === 'failed' && query.isFetching),
     retry: () => {
       if (jobId !== null) void retryJob({ jobId });
     },
