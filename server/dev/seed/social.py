@@ -3,7 +3,7 @@
 from datetime import UTC, date, datetime, timedelta
 from random import Random
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from dev.seed.rows import derive_id, push_rows
@@ -23,11 +23,10 @@ from ironline.auth.models import User
 from ironline.auth.service import create_user, find_user_by_email
 from ironline.clock import get_utc_now
 from ironline.crews.membership import add_crew
-from ironline.crews.models import Crew, CrewMember
+from ironline.crews.models import CrewMember
 from ironline.database import Database
 from ironline.enums import WorkoutStatus
 from ironline.feed.models import Heart
-from ironline.feed.visibility import build_crew_workout_condition
 from ironline.partners.links import request_link
 from ironline.partners.models import PartnerSettings
 from ironline.profiles.models import Profile
@@ -36,6 +35,7 @@ from ironline.workouts.models import WorkoutSession
 
 CREW_AGE = timedelta(weeks=7)
 HEART_PROBABILITY = 0.6
+HEART_DELAY = timedelta(hours=20)
 
 
 def seed_social(database: Database, demo_user_id: str) -> None:
@@ -48,12 +48,12 @@ def seed_social(database: Database, demo_user_id: str) -> None:
         lifter: _seed_lifter(database, lifter, demo_user_id, start_date)
         for lifter in NEARBY_LIFTERS
     }
+    crew_mate_ids = [user_ids[lifter] for lifter in (MAYA, JONAS, DIEGO)]
     with database.write() as session:
         if is_first_run:
             _seed_links(session, demo_user_id, user_ids)
-            crew_mate_ids = [user_ids[lifter] for lifter in (MAYA, JONAS, DIEGO)]
-            crew = _seed_crew(session, [demo_user_id, *crew_mate_ids], start_date)
-            _seed_hearts(session, crew, [demo_user_id, *crew_mate_ids])
+            _seed_crew(session, [demo_user_id, *crew_mate_ids], start_date)
+        _seed_hearts(session, demo_user_id, crew_mate_ids, start_date)
         _start_workout(session, user_ids[JONAS])
 
 
@@ -100,24 +100,32 @@ def _seed_links(session: Session, demo_user_id: str, user_ids: dict[NearbyLifter
     request_link(session, user_ids[MAYA], demo_user_id)
 
 
-def _seed_crew(session: Session, member_ids: list[str], start_date: date) -> Crew:
+def _seed_crew(session: Session, member_ids: list[str], start_date: date) -> None:
     crew = add_crew(session, member_ids[0], "Dawn Patrol", "Europe/Lisbon")
     for index, user_id in enumerate(member_ids):
         joined_at = get_utc_now() - CREW_AGE + timedelta(minutes=index)
         session.merge(
             CrewMember(crew_id=crew.id, user_id=user_id, joined_at=joined_at, joined_on=start_date)
         )
-    return crew
 
 
-def _seed_hearts(session: Session, crew: Crew, member_ids: list[str]) -> None:
-    random = Random(0)
-    query = select(WorkoutSession).where(build_crew_workout_condition(crew.id))
+def _seed_hearts(
+    session: Session, demo_user_id: str, crew_mate_ids: list[str], start_date: date
+) -> None:
+    """Add hearts from `crew_mate_ids` to the crew's workouts that have none."""
+    query = select(WorkoutSession).where(
+        WorkoutSession.user_id.in_([demo_user_id, *crew_mate_ids]),
+        WorkoutSession.status == WorkoutStatus.FINISHED,
+        WorkoutSession.date >= start_date,
+        ~exists().where(Heart.session_id == WorkoutSession.id),
+    )
     for workout in session.scalars(query).all():
-        created_at = datetime.fromtimestamp(workout.started_at_ms / 1000, UTC) + timedelta(hours=2)
+        random = Random(workout.started_at_ms)
+        started_at = datetime.fromtimestamp(workout.started_at_ms / 1000, UTC)
+        created_at = min(started_at + HEART_DELAY, get_utc_now())
         session.add_all(
             Heart(from_id=user_id, session_id=workout.id, created_at=created_at)
-            for user_id in member_ids
+            for user_id in crew_mate_ids
             if user_id != workout.user_id and random.random() < HEART_PROBABILITY
         )
 

@@ -53,13 +53,13 @@ NEARBY_LIFTERS = [
 def build_lifter_workouts(
     lifter: NearbyLifter, user_id: str, start_date: date, today: date
 ) -> list[WorkoutRow]:
-    """Return the demo program from `start_date` on, scaled and moved to other weekdays."""
+    """Return the demo program from `start_date` through `today`, scaled, on other weekdays."""
     program_start = start_date - timedelta(
         weeks=HISTORY_WEEK_COUNT - 10, days=NEARBY_LIFTERS.index(lifter)
     )
     workouts = [
         workout
-        for workout in build_workouts(user_id, program_start, today)
+        for workout in build_workouts(user_id, program_start, today + timedelta(days=1))
         if workout.date >= start_date
     ]
     for workout in workouts:

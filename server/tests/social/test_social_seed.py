@@ -1,3 +1,5 @@
+import time_machine
+
 from dev.seed.demo_lifter import seed_demo_lifter
 from dev.seed.social import seed_social
 from ironline.crews.membership import load_crews
@@ -32,3 +34,14 @@ def test_demo_crew_has_a_streak_hearts_and_a_member_in_training(database, settin
     assert [member.display_name for member in crew.members if member.is_training_now] == [
         "Jonas Thiel"
     ]
+
+
+def test_seeding_on_a_later_monday_fills_the_weekly_leaderboard(database, settings):
+    for day in ("2026-06-03", "2026-06-15"):
+        with time_machine.travel(f"{day}T09:00:00"):
+            user_id = seed_demo_lifter(database, settings)
+            seed_social(database, user_id)
+
+    with time_machine.travel("2026-06-15T09:00:00"), database.read() as session:
+        crew = load_crew_detail(session, load_crews(session, user_id)[0], user_id)
+    assert crew.weekly_leaderboard[0].heart_count > 0
