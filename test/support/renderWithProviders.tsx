@@ -1,7 +1,7 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, type RenderResult } from '@testing-library/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -23,12 +23,17 @@ const Stack = createNativeStackNavigator();
 interface RenderOptions {
   services?: Services;
   store?: AppStore;
+  navigationRef?: Ref<NavigationContainerRef<ReactNavigation.RootParamList>>;
 }
 
 /** Renders `element` in English as the only screen of a stack, inside the app's providers. */
 export function renderWithProviders(
   element: ReactElement,
-  { services = createFakeServices(), store = createStore(services) }: RenderOptions = {},
+  {
+    services = createFakeServices(),
+    store = createStore(services),
+    navigationRef,
+  }: RenderOptions = {},
 ): RenderResult {
   activateLanguage('en');
 
@@ -38,7 +43,7 @@ export function renderWithProviders(
         <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
           <ServicesProvider services={services}>
             <Provider store={store}>
-              <NavigationContainer>
+              <NavigationContainer ref={navigationRef}>
                 <OverlayProviders>
                   <Stack.Navigator screenOptions={{ headerShown: false }}>
                     <Stack.Screen name="Test">{() => children}</Stack.Screen>

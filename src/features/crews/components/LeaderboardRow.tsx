@@ -6,6 +6,7 @@ import type { LeaderboardEntry } from '../../../api/api.generated';
 import { AppText } from '../../../components/common/AppText';
 import { Avatar } from '../../../components/common/Avatar';
 import { Icon } from '../../../components/common/Icon';
+import { MISSING_VALUE } from '../../../constants/text';
 import { colors, spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useLifterName } from '../../feed';
@@ -14,7 +15,8 @@ export function LeaderboardRow({ entry }: { entry: LeaderboardEntry }): ReactEle
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const getLifterName = useLifterName();
-  const isLeading = entry.rank === 1 && entry.heartCount > 0;
+  const isRanked = entry.heartCount > 0;
+  const isLeading = isRanked && entry.rank === 1;
 
   return (
     <View accessible style={styles.row} testID="leaderboard-row">
@@ -24,7 +26,7 @@ export function LeaderboardRow({ entry }: { entry: LeaderboardEntry }): ReactEle
         isTabular
         style={styles.number}
       >
-        {formatNumber(entry.rank)}
+        {isRanked ? formatNumber(entry.rank) : MISSING_VALUE}
       </AppText>
       <Avatar name={entry.displayName} size={36} />
       <AppText variant="detailStrong" style={styles.name}>

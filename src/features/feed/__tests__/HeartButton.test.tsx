@@ -1,22 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildFeedWorkout } from '../../../../test/builders/feed';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { createTestStore } from '../../../../test/support/createTestStore';
 import { renderWithProviders } from '../../../../test/support/renderWithProviders';
-import type { FeedWorkout } from '../../../api/api.generated';
 import { HeartButton } from '../components/HeartButton';
 
-const WORKOUT: FeedWorkout = {
-  id: 'workout',
-  author: { userId: 'maya', displayName: 'Maya' },
-  name: 'Pull day',
-  date: '2026-06-12',
-  durationMs: 3_600_000,
-  volumeKg: 7420,
-  setCount: 18,
-  heartCount: 2,
-  hasOwnHeart: false,
-};
+const WORKOUT = buildFeedWorkout({ heartCount: 2 });
 
 async function pressHeart(fetch: () => Promise<Response>) {
   const services = createFakeServices({ fetch });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -13,13 +13,14 @@ import { ActionSheet } from '../../../components/common/overlays/ActionSheet';
 import { useConfirm } from '../../../components/common/overlays/ConfirmProvider';
 import { Screen } from '../../../components/common/Screen';
 import { StackHeader } from '../../../components/common/StackHeader';
-import { colors } from '../../../constants/theme';
+import { colors, spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectWorkoutById } from '../../../store/rows/selectors';
 import { deleteRow } from '../../../store/rows/thunks';
 import { selectIsRowRejected } from '../../../store/sync/selectors';
+import { ReceivedHearts } from '../../feed';
 import { useStartWorkout, WorkoutRecap } from '../../workout';
 
 export function WorkoutDetailScreen({
@@ -87,9 +88,12 @@ export function WorkoutDetailScreen({
         <AppText variant="title" role="heading">
           {name}
         </AppText>
-        <AppText variant="detail" color={colors.textSecondary}>
-          {formatDate(workout.date, 'full')}
-        </AppText>
+        <View style={styles.subtitle}>
+          <AppText variant="detail" color={colors.textSecondary}>
+            {formatDate(workout.date, 'full')}
+          </AppText>
+          <ReceivedHearts workoutId={workoutId} />
+        </View>
       </View>
       {isRejected && (
         <ListCard>
@@ -124,3 +128,16 @@ export function WorkoutDetailScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  subtitle: {
+    // The badge's height, so that its late arrival moves nothing.
+    minHeight: 28,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+});

@@ -82,8 +82,8 @@ export function WorkoutEditor({ initialDraft, isNew }: WorkoutEditorProps): Reac
     setIsSheetVisible(false);
     if (isNew) return leave();
     const isConfirmed = await confirm({
-      title: t('workout.finish.discardTitle'),
-      message: t('workout.finish.discardMessage'),
+      title: t('history.deleteTitle'),
+      message: t('history.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatStrip } from '../../../../components/common/StatStrip';
+import { MISSING_VALUE } from '../../../../constants/text';
 import { calculateVolumeKg, countSets } from '../../../../domain/sets';
 import type { WorkoutSession } from '../../../../domain/types';
 import { useFormatters } from '../../../../i18n/useFormatters';
@@ -18,7 +19,7 @@ export function WorkoutStats({ workout }: { workout: WorkoutSession }): ReactEle
       stats={[
         {
           label: t('workout.summary.duration'),
-          value: durationMs > 0 ? formatDuration(durationMs) : '–',
+          value: durationMs > 0 ? formatDuration(durationMs) : MISSING_VALUE,
         },
         {
           label: t('workout.summary.volume'),
