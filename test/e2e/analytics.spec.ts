@@ -8,6 +8,7 @@ import {
   openBodyLog,
   openSegment,
 } from './support/analyticsActions';
+import { downloadExportFile } from './support/exportActions';
 import { createAccount, expect, test } from './support/fixtures';
 
 async function fetchStoredBodyweights(account: Account): Promise<number[]> {
@@ -85,7 +86,7 @@ test('a weigh-in entered offline uploads on reconnect', async ({ openApp }) => {
   await expect.poll(() => account.fetchRows('bodyEntry')).toMatchObject([{ weightKg: 82.4 }]);
 });
 
-test('date shift: a weigh-in on 12 June in Los Angeles stays on 12 June in Tokyo', async ({
+test('Date shift: a weigh-in on 12 June in Los Angeles stays on 12 June in Tokyo', async ({
   openApp,
 }) => {
   const account = await createAccount({ bodyEntry: [buildBodyEntry('2026-06-05', 81)] });
@@ -106,4 +107,6 @@ test('date shift: a weigh-in on 12 June in Los Angeles stays on 12 June in Tokyo
     await openBodyLog(page);
     await expect(page.getByTestId('body-entry').first()).toContainText(/Jun 12|12 Jun/);
   }
+  await tokyo.relaunch();
+  expect(await downloadExportFile(tokyo.page, 'body.csv')).toContain('2026-06-12,80,');
 });

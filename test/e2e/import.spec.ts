@@ -1,32 +1,18 @@
-import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import type { WorkoutSession } from '../../src/domain/types';
 import { buildStrongExport } from '../builders/csvFiles';
 import { buildCustomExercise, buildSet, buildWorkout } from '../builders/rows';
 import type { Account } from './support/Account';
-import type { Device } from './support/Device';
 import { openSettings, pressButton } from './support/accountActions';
+import { downloadExportFile } from './support/exportActions';
 import { createAccount, expect, t, test } from './support/fixtures';
 import { answerUnit, pickCsv, reviewAndImport } from './support/importActions';
+import { openLog } from './support/logActions';
 
 async function waitForWorkouts(account: Account, workoutCount: number): Promise<WorkoutSession[]> {
   await expect
     .poll(async () => (await account.fetchRows('workout')).length, { timeout: 60_000 })
     .toBe(workoutCount);
   return account.fetchRows('workout');
-}
-
-async function downloadWorkoutsCsv({ page }: Device, outputDirectory: string): Promise<string> {
-  await openSettings(page, 'Export');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, t('export.action')),
-  ]);
-  const unzipArguments = ['-m', 'zipfile', '--extract', await download.path(), outputDirectory];
-  execFileSync('poetry', ['-C', 'server', 'run', 'python', ...unzipArguments]);
-  return readFileSync(path.join(outputDirectory, 'workouts.csv'), 'utf8');
 }
 
 test('an offline import survives a relaunch and uploads on reconnection', async ({ openApp }) => {
@@ -44,7 +30,7 @@ test('an offline import survives a relaunch and uploads on reconnection', async 
   expect(await waitForWorkouts(account, 250)).toHaveLength(250);
 });
 
-test('a file imported as kg, undone and imported as lb is on both devices once', async ({
+test('Wrong unit: a file imported as kg, undone and imported as lb is on both devices once', async ({
   openApp,
 }) => {
   const account = await createAccount();
@@ -55,6 +41,10 @@ test('a file imported as kg, undone and imported as lb is on both devices once',
   await answerUnit(device.page, 'kg');
   await reviewAndImport(device.page, 3);
   await waitForWorkouts(account, 3);
+  const secondDevice = await openApp(account);
+  await openLog(secondDevice.page, 'history');
+  const secondDeviceCards = secondDevice.page.getByTestId('workout-card');
+  await expect(secondDeviceCards).toHaveText([/7,050 kg/, /7,050 kg/, /6,800 kg/]);
 
   await pressButton(device.page, t('import.undo.action'));
   await device.page.getByTestId('confirm-button').click();
@@ -65,11 +55,12 @@ test('a file imported as kg, undone and imported as lb is on both devices once',
   const listUnits = async () =>
     (await account.fetchRows('workout')).map(({ exercises }) => exercises[0]?.sets[0]?.enteredUnit);
   await expect.poll(listUnits).toEqual(['lb', 'lb', 'lb']);
-  const { page: secondPage } = await openApp(account);
-  await openSettings(secondPage, 'Import');
-  await expect(
-    secondPage.getByText(t('common.workoutCount', { count: 3 }), { exact: true }).last(),
-  ).toBeVisible();
+  await device.relaunch();
+  await secondDevice.relaunch();
+  for (const { page } of [device, secondDevice]) {
+    await openLog(page, 'history');
+    await expect(page.getByTestId('workout-card')).toHaveText([/3,198 kg/, /3,198 kg/, /3,084 kg/]);
+  }
 });
 
 test('a suggestion that the user accepts replaces the custom exercise', async ({ openApp }) => {
@@ -104,7 +95,9 @@ test('an unrecognized name can be matched to any exercise', async ({ openApp }) 
   ]);
 });
 
-test('an export imports into a new account without loss', async ({ openApp }, testInfo) => {
+test('Round trip and Formula text: an export imports into a new account without loss', async ({
+  openApp,
+}) => {
   const exercise = buildCustomExercise({ name: '=1+1', trackedLift: 'row' });
   const poundSet = buildSet(61.23497, 5, { enteredUnit: 'lb', isWarmup: true, rpe: 7.5 });
   const workout = buildWorkout(
@@ -132,7 +125,8 @@ test('an export imports into a new account without loss', async ({ openApp }, te
   const oldDevice = await openApp(
     await createAccount({ exercise: [exercise], workout: [workout] }),
   );
-  const text = await downloadWorkoutsCsv(oldDevice, testInfo.outputPath('export'));
+  const text = await downloadExportFile(oldDevice.page, 'workouts.csv');
+  expect(text).toContain(",'=1+1,");
 
   const newAccount = await createAccount();
   const newDevice = await openApp(newAccount);

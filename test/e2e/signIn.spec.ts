@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import {
+  advanceToGymStep,
   completeOnboarding,
   fillField,
   openSettings,
@@ -45,6 +46,21 @@ test('a new user signs up, completes onboarding and stays signed in', async ({ o
   await device.relaunch();
 
   await expect(page.getByRole('heading', { name: /Robin/ })).toBeVisible();
+});
+
+test('a city chosen during onboarding becomes the gym location', async ({ openApp }) => {
+  const account = await createAccount({ profile: null });
+  const { page } = await openApp(account);
+  await advanceToGymStep(page);
+
+  await page.getByRole('searchbox', { name: t('gymLocation.searchCity') }).fill('munchen');
+  await pressButton(page, 'Munich Bavaria, Germany');
+  await pressButton(page, t('onboarding.finish'));
+
+  await expect(page.getByTestId('tab-Home')).toBeVisible();
+  await expect
+    .poll(() => account.request('GET', '/partner-settings'))
+    .toMatchObject({ gymLocation: { cityName: 'Munich' } });
 });
 
 test('an email matches regardless of case and surrounding spaces', async ({ openApp }) => {

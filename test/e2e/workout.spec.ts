@@ -6,6 +6,8 @@ import type { WorkoutSession } from '../../src/domain/types';
 import { buildRecoveryCheckin } from '../builders/recovery';
 import { buildRoutine, buildSet, buildWorkout } from '../builders/rows';
 import type { Account } from './support/Account';
+import { openSettings } from './support/accountActions';
+import { downloadExportFile } from './support/exportActions';
 import { createAccount, expect, t, test } from './support/fixtures';
 import { WorkoutPage } from './support/WorkoutPage';
 
@@ -70,7 +72,7 @@ test('repeating a routine takes a tap per set, one per change of exercise, and f
   expect((await fetchNewWorkout(account)).exercises.flatMap(({ sets }) => sets)).toHaveLength(9);
 });
 
-test('Truncated decimals: 102.5 kg reaches the summary, the history and the server', async ({
+test('Truncated decimals: 102.5 kg reaches the summary, the history, the server and the export', async ({
   openApp,
 }) => {
   const account = await createLifter();
@@ -85,6 +87,35 @@ test('Truncated decimals: 102.5 kg reaches the summary, the history and the serv
   await workout.openLatestWorkout();
   await expect(workout.getText('102.5 kg')).toBeVisible();
   expect((await fetchNewWorkout(account)).exercises[0]?.sets[0]?.weightKg).toBe(102.5);
+  await workout.getButton(t('common.back')).click();
+  expect(await downloadExportFile(page, 'workouts.csv')).toContain(',102.5,');
+});
+
+test('Unit switch: 135 lb shows as 61.2 kg, then as 135 lb on both devices', async ({
+  openApp,
+}) => {
+  const account = await createAccount({ profile: { units: 'lb' } });
+  const { page } = await openApp(account);
+  const workout = new WorkoutPage(page);
+  await workout.startEmpty();
+  await workout.addExercise('bench_press');
+  await workout.logSet(0, '135', '5');
+  await workout.finish();
+  await workout.getButton(t('common.done')).click();
+
+  for (const [unit, expectedText] of Object.entries({ kg: '61.2 kg', lb: '135 lb' })) {
+    await openSettings(page);
+    await page.getByRole('combobox', { name: t('settings.units') }).selectOption(unit);
+    await workout.getButton(t('common.back')).click();
+    await workout.openLatestWorkout();
+    await expect(workout.getText(expectedText)).toBeVisible();
+    await workout.getButton(t('common.back')).click();
+    await expect.poll(() => account.fetchRows('profile')).toMatchObject([{ units: unit }]);
+  }
+
+  const secondWorkout = new WorkoutPage((await openApp(account)).page);
+  await secondWorkout.openLatestWorkout();
+  await expect(secondWorkout.getText('135 lb')).toBeVisible();
 });
 
 test('Late workout: a start on Sunday at 21:30 in Los Angeles stays on Sunday', async ({
@@ -101,6 +132,10 @@ test('Late workout: a start on Sunday at 21:30 in Los Angeles stays on Sunday', 
 
   await expect(workout.getText('Sunday, June 14')).toBeVisible();
   expect((await fetchNewWorkout(account)).date).toBe('2026-06-14');
+  await workout.getButton(t('common.done')).click();
+  await page.getByTestId('tab-Home').click();
+  // It is now Monday, and the workout belongs to the week before.
+  await expect(workout.getText('0 of 3 days')).toBeVisible();
 });
 
 test('Process killed: the workout returns with its three ticked sets', async ({ openApp }) => {

@@ -61,24 +61,17 @@ test('acceptance check 6: identical muscle scores at high confidence show 100%',
   await expect(page.getByTestId('partner-card')).toContainText('100%');
 });
 
-test('acceptance check 8: the heart on one’s own workout is disabled', async ({ openApp }) => {
-  const alex = await createLifter('Alex');
-  await createCrew('Dawn Patrol', alex);
-  const workoutId = await logWorkoutToday(alex);
-  const { page } = await openApp(alex);
-
-  await openFirstCrew(page);
-
-  await expect(page.getByTestId(`heart-${workoutId}`)).toBeDisabled();
-});
-
-test('acceptance check 8: two taps on a crew mate’s heart add one', async ({ openApp }) => {
+test('acceptance check 8: one’s own heart is disabled, and two taps on a crew mate’s add one', async ({
+  openApp,
+}) => {
   const [alex, maya] = await Promise.all([createLifter('Alex'), createLifter('Maya')]);
   await createCrew('Dawn Patrol', alex, [maya]);
+  const ownWorkoutId = await logWorkoutToday(alex);
   const workoutId = await logWorkoutToday(maya);
   const { page } = await openApp(alex);
   await openFirstCrew(page);
   const heart = page.getByTestId(`heart-${workoutId}`);
+  await expect(page.getByTestId(`heart-${ownWorkoutId}`)).toBeDisabled();
 
   await heart.dblclick();
 

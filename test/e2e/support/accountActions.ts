@@ -23,8 +23,8 @@ export async function signIn(page: Page, email: string, password: string): Promi
   await pressButton(page, t('auth.signIn'));
 }
 
-/** Answers onboarding as Robin, a woman born in 1994, and keeps every default. */
-export async function completeOnboarding(page: Page): Promise<void> {
+/** Answers onboarding up to its last step as Robin, a woman born in 1994, with every default. */
+export async function advanceToGymStep(page: Page): Promise<void> {
   await pressButton(page, t('common.continue'));
   await fillField(page, t('common.name'), 'Robin');
   await page.getByRole('radio', { name: t('settings.sexName.f') }).click();
@@ -33,5 +33,9 @@ export async function completeOnboarding(page: Page): Promise<void> {
     await pressButton(page, t('common.continue'));
     await page.getByText(t(`onboarding.${nextStep}.title`)).waitFor();
   }
+}
+
+export async function completeOnboarding(page: Page): Promise<void> {
+  await advanceToGymStep(page);
   await pressButton(page, t('onboarding.finish'));
 }

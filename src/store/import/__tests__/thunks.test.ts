@@ -2,34 +2,15 @@ import { buildStrongExport, STRONG_HEADER } from '../../../../test/builders/csvF
 import { buildWorkout } from '../../../../test/builders/rows';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { FakeStorage } from '../../../../test/fakes/FakeStorage';
+import { createImportPlan } from '../../../../test/support/createImportPlan';
 import { createTestStore } from '../../../../test/support/createTestStore';
-import { matchExercises } from '../../../domain/import/matchExercises';
-import { parseWorkoutCsv } from '../../../domain/import/parseWorkoutCsv';
-import {
-  findNewWorkouts,
-  listSources,
-  planImport,
-  type ImportPlan,
-} from '../../../domain/import/planImport';
 import type { AppStore } from '../../createStore';
-import { selectExercisesById } from '../../exercises/selectors';
 import { selectCustomExercises, selectWorkouts } from '../../rows/selectors';
 import { selectPastImports } from '../selectors';
 import { saveImport, undoImport } from '../thunks';
 
-const { createId } = createFakeServices();
-
-function createPlan(store: AppStore, text: string): ImportPlan {
-  const state = store.getState();
-  const parsed = parseWorkoutCsv(text, { fallbackUnit: 'kg' });
-  const workouts = findNewWorkouts(parsed.workouts, selectWorkouts(state));
-  const matches = matchExercises(listSources(workouts), selectCustomExercises(state), (id) => id);
-  const choices = new Map(matches.map((match) => [match.source.key, match]));
-  return planImport(workouts, choices, selectExercisesById(state), createId);
-}
-
 async function importText(store: AppStore, text: string): Promise<string> {
-  const plan = createPlan(store, text);
+  const plan = createImportPlan(store, text);
   await store.dispatch(saveImport(plan, () => {}));
   return plan.importId;
 }
@@ -62,11 +43,14 @@ test('the weight of an assisted exercise is saved as assistance', async () => {
   ]);
 });
 
-test('importing the same file twice adds nothing', async () => {
+test('Repeated import: importing the same file twice adds nothing', async () => {
   const store = createTestStore();
   await importText(store, buildStrongExport(3));
 
-  expect(createPlan(store, buildStrongExport(3))).toMatchObject({ exercises: [], workouts: [] });
+  expect(createImportPlan(store, buildStrongExport(3))).toMatchObject({
+    exercises: [],
+    workouts: [],
+  });
 });
 
 test('two workouts that start in the same minute are both imported', async () => {
@@ -85,7 +69,10 @@ test('two workouts that start in the same minute are both imported', async () =>
 test('a workout that was logged in the app is not imported again', () => {
   const store = createTestStore({ rows: { workout: [buildWorkout('2025-03-14')] } });
 
-  const plan = createPlan(store, 'Date,Exercise,Weight,Reps\n2025-03-14T10:00:00Z,Squat,100,5');
+  const plan = createImportPlan(
+    store,
+    'Date,Exercise,Weight,Reps\n2025-03-14T10:00:00Z,Squat,100,5',
+  );
 
   expect(plan.workouts).toEqual([]);
 });
@@ -97,7 +84,7 @@ test('an interrupted import is completed by importing the file again', async () 
   const failSecondChunk = (fraction: number) => {
     if (fraction > 0) jest.spyOn(storage, 'multiSet').mockRejectedValue(new Error('disk full'));
   };
-  const isSaved = await store.dispatch(saveImport(createPlan(store, text), failSecondChunk));
+  const isSaved = await store.dispatch(saveImport(createImportPlan(store, text), failSecondChunk));
   jest.restoreAllMocks();
 
   await importText(store, text);
