@@ -47,7 +47,7 @@ async function printAddresses(): Promise<void> {
 
 const bindAddress = options.localhost ? '127.0.0.1' : '0.0.0.0';
 const standInOption = options['job-stand-in'] ? ` --stand-in ${options['job-stand-in']}` : '';
-const appEnvironment = { EXPO_PUBLIC_API_PORT: options['api-port'] };
+const appEnvironment = { EXPO_PUBLIC_API_HOST: host, EXPO_PUBLIC_API_PORT: options['api-port'] };
 
 const { commands, result } = concurrently(
   [

@@ -6,6 +6,7 @@ jest.mock('expo-constants', () => ({ expoConfig: null }));
 
 afterEach(() => {
   delete process.env.EXPO_PUBLIC_API_URL;
+  delete process.env.EXPO_PUBLIC_API_HOST;
   jest.restoreAllMocks();
 });
 
@@ -21,6 +22,12 @@ test("in development the API is on Metro's host", () => {
     slug: '',
     hostUri: '192.168.1.20:8081',
   });
+
+  expect(getApiUrl()).toBe('http://192.168.1.20:8000');
+});
+
+test('a debug build, which has no hostUri, uses EXPO_PUBLIC_API_HOST', () => {
+  process.env.EXPO_PUBLIC_API_HOST = '192.168.1.20';
 
   expect(getApiUrl()).toBe('http://192.168.1.20:8000');
 });
