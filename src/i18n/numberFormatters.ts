@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { toAsciiDigits } from '../domain/numberInput';
 import { getEnteredWeightKg } from '../domain/sets';
 import type { SetEntry, WeightUnit } from '../domain/types';
 import { convertFromKg, roundToDecimals, toDisplayWeight } from '../domain/units';
@@ -28,6 +29,16 @@ export interface NumberFormatters {
   formatVolume(volumeKg: number, unit: WeightUnit): string;
 }
 
+/** Hermes on iOS rounds a tie to even. This moves `value` just past the tie, away from zero. */
+function breakRoundingTie(value: number): number {
+  return value * (1 + Number.EPSILON);
+}
+
+/** Hermes on iOS ignores the locale's `nu-latn` extension when it formats a number. */
+function toLatinNumerals(text: string): string {
+  return toAsciiDigits(text).replace('٫', '.').replaceAll('٬', ',');
+}
+
 export function createNumberFormatters(locale: string, t: TFunction): NumberFormatters {
   // Constructing an Intl.NumberFormat crosses into native code on Hermes, so each is reused.
   const formatsByOptions = new Map<string, Intl.NumberFormat>();
@@ -39,7 +50,7 @@ export function createNumberFormatters(locale: string, t: TFunction): NumberForm
     const key = JSON.stringify(options);
     const format = formatsByOptions.get(key) ?? new Intl.NumberFormat(locale, options);
     formatsByOptions.set(key, format);
-    return format.format(value);
+    return toLatinNumerals(format.format(breakRoundingTie(value)));
   }
 
   function formatNumber(value: number, maxDecimalCount = 1): string {

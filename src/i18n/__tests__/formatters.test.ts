@@ -78,3 +78,26 @@ describe('dates', () => {
     expect(dates.formatTimeAgo(90_000, 0)).toBe('Just now');
   });
 });
+
+describe('numbers on Hermes for iOS', () => {
+  const { NumberFormat } = Intl;
+
+  beforeEach(() => {
+    jest.spyOn(Intl, 'NumberFormat').mockImplementation(
+      (locale, options) =>
+        new NumberFormat(String(locale).replace('-u-nu-latn', ''), {
+          ...options,
+          roundingMode: 'halfEven',
+        }),
+    );
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test('round a tie away from zero', () => {
+    expect(createNumberFormatters('en', t).formatWeight(101.25, 'kg')).toBe('101.3 kg');
+  });
+
+  test('have Latin digits and separators in Arabic', () => {
+    expect(createNumberFormatters('ar-EG-u-nu-latn', t).formatNumber(1250.5)).toBe('1,250.5');
+  });
+});
