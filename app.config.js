@@ -30,6 +30,11 @@ module.exports = ({ config }) => ({
   locales: buildLocales(),
   ios: {
     ...config.ios,
-    infoPlist: { CFBundleAllowMixedLocalizations: true, ...buildUsageDescriptions(englishTexts) },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Without it, iOS asks for the precise location.
+      NSLocationDefaultAccuracyReduced: true,
+      ...buildUsageDescriptions(englishTexts),
+    },
   },
 });

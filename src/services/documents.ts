@@ -1,7 +1,7 @@
 export interface PickedDocument {
   name: string;
   byteCount: number;
-  /** Decodes the file as UTF-8. */
+  /** Decodes the file as UTF-8. Call it once: it deletes the picker's copy. */
   readText(): Promise<string>;
 }
 

@@ -17,5 +17,8 @@ export interface UploadResponse {
   body: string;
 }
 
-/** POSTs a multipart body. Resolves on any HTTP status; rejects on a connection error or an abort. */
+/**
+ * POSTs a multipart body, and deletes the picker's copy of the file after a 2xx status. Resolves on
+ * any HTTP status; rejects on a connection error or an abort.
+ */
 export type UploadFile = (request: UploadRequest) => Promise<UploadResponse>;

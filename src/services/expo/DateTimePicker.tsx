@@ -6,6 +6,8 @@ import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import type { DateTimePickerProps } from '../dateTimePicker';
 
+const SPOKEN_FORMATS = { date: { dateStyle: 'long' }, time: { timeStyle: 'short' } } as const;
+
 /** Opens a dialog on Android, and expands a wheel below the field on iOS. */
 export function DateTimePicker({
   mode,
@@ -35,6 +37,8 @@ export function DateTimePicker({
       <Pressable
         accessibilityRole="button"
         accessibilityLabel={accessibilityLabel}
+        // The label replaces the text of `children` for screen readers.
+        accessibilityValue={{ text: value.toLocaleString(language, SPOKEN_FORMATS[mode]) }}
         onPress={handlePress}
         style={({ pressed }) => pressed && styles.pressed}
       >

@@ -30,5 +30,14 @@ export function VideoPlayer({
     player.play();
   }, [player, isLoaded, startSeconds]);
 
-  return <VideoView {...viewProps} player={player} contentFit="contain" nativeControls />;
+  return (
+    <VideoView
+      {...viewProps}
+      player={player}
+      contentFit="contain"
+      nativeControls
+      // Android's default surface is drawn outside the view hierarchy, so a sheet cannot clip it.
+      surfaceType="textureView"
+    />
+  );
 }

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
 import type { DocumentService } from '../documents';
+import { deleteCachedFile } from './deleteCachedFile';
 
 export const documents: DocumentService = {
   async pickDocument() {
@@ -10,6 +11,10 @@ export const documents: DocumentService = {
     const asset = result.assets?.[0];
     if (asset === undefined) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, byteCount: file.size, readText: () => file.text() };
+    return {
+      name: asset.name,
+      byteCount: file.size,
+      readText: () => file.text().finally(() => deleteCachedFile(file.uri)),
+    };
   },
 };

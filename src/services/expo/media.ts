@@ -8,6 +8,7 @@ import {
 } from 'expo-image-picker';
 
 import type { MediaService, MediaSource } from '../media';
+import { deleteCachedFile } from './deleteCachedFile';
 import { createPermission } from './permission';
 import { resizePhoto } from './resizePhoto';
 
@@ -28,7 +29,8 @@ export const media: MediaService = {
 
   async pickPhoto(source, maxSidePixels) {
     const asset = await pickAsset(source, { mediaTypes: 'images' });
-    return asset && resizePhoto(asset.uri, maxSidePixels);
+    if (asset === null) return null;
+    return resizePhoto(asset.uri, maxSidePixels).finally(() => deleteCachedFile(asset.uri));
   },
 
   async pickVideo(source, maxDurationSeconds) {

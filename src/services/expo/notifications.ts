@@ -23,6 +23,7 @@ async function scheduleNotification(notification: LocalNotification): Promise<vo
     await setNotificationChannelAsync(CHANNEL_ID, {
       name: notification.channelName,
       importance: AndroidImportance.HIGH,
+      enableVibrate: true,
     });
   }
   await scheduleNotificationAsync({

@@ -2,6 +2,7 @@ import { File, UploadType } from 'expo-file-system';
 
 import type { UploadRequest, UploadResponse } from '../upload';
 import { createBearerHeaders } from './bearerHeaders';
+import { deleteCachedFile } from './deleteCachedFile';
 
 export async function uploadFile(request: UploadRequest): Promise<UploadResponse> {
   const { status, body } = await new File(request.file.uri).upload(request.url, {
@@ -17,5 +18,6 @@ export async function uploadFile(request: UploadRequest): Promise<UploadResponse
       if (totalBytes > 0) request.onProgress?.(bytesSent / totalBytes);
     },
   });
+  if (status < 300) deleteCachedFile(request.file.uri);
   return { status, body };
 }

@@ -46,3 +46,9 @@ test('a picked date is passed to onChange', () => {
 
   expect(onChange).toHaveBeenCalledWith(pickedDate);
 });
+
+test('a screen reader announces the selected date', () => {
+  openPicker();
+
+  expect(screen.getByRole('button')).toHaveAccessibilityValue({ text: '12. Juni 2026' });
+});

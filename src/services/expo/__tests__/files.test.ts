@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths, UploadType } from 'expo-file-system';
+import { type Directory, File, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { documents } from '../documents';
@@ -23,6 +23,15 @@ const DOWNLOAD_REQUEST = {
   mimeType: 'application/zip',
 };
 
+/** Creates a file in `directory` and uploads it to a server that responds with `status`. */
+async function uploadNewFile(directory: Directory, status: number): Promise<File> {
+  const file = new File(directory, `video-${status}.mp4`);
+  file.write('frames');
+  jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status, body: '{}', headers: {} });
+  await uploadFile({ ...UPLOAD_REQUEST, file: { uri: file.uri, mimeType: 'video/mp4' } });
+  return file;
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 test('a picked document has its name, size and text', async () => {
@@ -40,6 +49,19 @@ test('a picked document has its name, size and text', async () => {
     9,
     'Date,Reps',
   ]);
+});
+
+test("reading a document deletes the picker's copy", async () => {
+  const file = new File(Paths.cache, 'read.csv');
+  file.write('Date,Reps');
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: file.uri, name: 'strong.csv', lastModified: 0 }],
+  });
+
+  await (await documents.pickDocument())?.readText();
+
+  expect(file.exists).toBe(false);
 });
 
 test('a cancelled document picker resolves to null', async () => {
@@ -76,6 +98,18 @@ test('upload progress is a fraction', async () => {
   await uploadFile({ ...UPLOAD_REQUEST, onProgress });
 
   expect(onProgress.mock.calls).toEqual([[0.25]]);
+});
+
+test("a successful upload deletes the picker's copy", async () => {
+  expect((await uploadNewFile(Paths.cache, 201)).exists).toBe(false);
+});
+
+test('a failed upload keeps the file for a retry', async () => {
+  expect((await uploadNewFile(Paths.cache, 503)).exists).toBe(true);
+});
+
+test('an upload never deletes a file outside the cache', async () => {
+  expect((await uploadNewFile(Paths.document, 201)).exists).toBe(true);
 });
 
 test('a download sends the token', async () => {

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, type ImageManipulatorContext } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
@@ -9,7 +10,8 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
-const ASSET = { uri: 'file:///cache/picked', width: 0, height: 0 };
+const PICKED_FILE = new File(Paths.cache, 'picked');
+const ASSET = { uri: PICKED_FILE.uri, width: 0, height: 0 };
 
 /** Makes the library return a photo of this size. Returns the manipulator's `resize`. */
 function givenLibraryPhoto(width: number, height: number): jest.Mock {
@@ -48,6 +50,15 @@ test('a photo is always saved as JPEG', async () => {
     uri: 'file:///saved.jpeg',
     mimeType: 'image/jpeg',
   });
+});
+
+test("the picker's full-size copy of a photo is deleted", async () => {
+  PICKED_FILE.write('pixels');
+  givenLibraryPhoto(800, 600);
+
+  await media.pickPhoto('library', 1600);
+
+  expect(PICKED_FILE.exists).toBe(false);
 });
 
 test('a cancelled camera resolves to null', async () => {

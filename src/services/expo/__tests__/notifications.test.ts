@@ -44,10 +44,12 @@ test('a notification is scheduled under its id for its time', async () => {
   ]);
 });
 
-test('a channel is created on Android only', async () => {
+test('a vibrating channel is created on Android only', async () => {
   await notifications.schedule(NOTIFICATION);
 
-  expect(setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  expect(jest.mocked(setNotificationChannelAsync).mock.calls).toMatchObject(
+    Platform.OS === 'android' ? [['timers', { enableVibrate: true }]] : [],
+  );
 });
 
 test('nothing is scheduled without permission', async () => {

@@ -2,7 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
-import { setItemAsync } from 'expo-secure-store';
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, setItemAsync } from 'expo-secure-store';
 import { I18nManager } from 'react-native';
 
 import { haptics } from '../haptics';
@@ -20,7 +20,10 @@ jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-haptics');
 jest.mock('expo-keep-awake');
 jest.mock('expo-localization');
-jest.mock('expo-secure-store');
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  setItemAsync: jest.fn(),
+}));
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -73,10 +76,12 @@ test('the current layout direction does not reload the app', async () => {
   expect(reloadAppAsync).not.toHaveBeenCalled();
 });
 
-test('secure storage writes to the keychain or keystore', async () => {
+test('secure storage writes an item that stays accessible on a locked phone', async () => {
   await secureStorage.setItem('account', 'token');
 
-  expect(setItemAsync).toHaveBeenCalledWith('account', 'token');
+  expect(setItemAsync).toHaveBeenCalledWith('account', 'token', {
+    keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
 });
 
 test('a socket that the app closed reports nothing further', () => {
