@@ -24,6 +24,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, Text does not translate `aria-live` for Android.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
       style={[
         variantStyle,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, opacities, radii, spacing, withOpacity } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 const TONES = {
   info: { icon: 'information-outline', color: colors.blue },
@@ -20,6 +21,7 @@ interface NoticeProps {
 /** An inline message, such as the reason why a form was refused. */
 export function Notice({ message, tone = 'info' }: NoticeProps): ReactElement {
   const { icon, color } = TONES[tone];
+  useErrorAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View
       accessible

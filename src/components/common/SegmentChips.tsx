@@ -1,5 +1,11 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  I18nManager,
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -25,8 +31,8 @@ export function SegmentChips<Value extends string | number>({
   const selectedCenter = centersByValue[value];
 
   useEffect(() => {
-    // The origin of scroll offsets in a right-to-left layout differs between platforms.
-    if (selectedCenter === undefined || isRightToLeft) return;
+    // Offsets start at the left edge in a mirrored layout only when React Native mirrors it.
+    if (selectedCenter === undefined || (isRightToLeft && !I18nManager.isRTL)) return;
     scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
   }, [selectedCenter, windowWidth, isRightToLeft]);
 

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, controlSizes, radii, spacing } from '../../../constants/theme';
 import { AppText } from '../AppText';
+import { useErrorAnnouncement } from '../useErrorAnnouncement';
 
 export interface FieldFrameProps {
   label: string;
@@ -20,6 +21,7 @@ export function FieldFrame({
   style,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactElement {
+  useErrorAnnouncement(error);
   return (
     <View style={[fieldStyles.frame, style]}>
       <AppText variant="captionStrong" color={colors.textSecondary}>

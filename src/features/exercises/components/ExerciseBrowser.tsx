@@ -8,6 +8,7 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { SearchField } from '../../../components/common/forms/SearchField';
 import { IconButton } from '../../../components/common/IconButton';
 import { SegmentChips } from '../../../components/common/SegmentChips';
+import { useKeyboardHeight } from '../../../components/common/useKeyboardHeight';
 import { colors, spacing } from '../../../constants/theme';
 import { buildExerciseSections, type ExerciseSection } from '../../../domain/exercises/sections';
 import { type Exercise, MUSCLE_GROUPS, type MuscleGroup } from '../../../domain/types';
@@ -45,6 +46,7 @@ export function ExerciseBrowser({
   const { t } = useTranslation();
   const languageCode = useLanguage().code;
   const getDisplayName = useExerciseName();
+  const keyboardHeight = useKeyboardHeight();
   const recentIds = useAppSelector(selectRecentExerciseIds);
   const [query, setQuery] = useState('');
   const [muscleGroup, setMuscleGroup] = useState<MuscleGroup | 'all'>('all');
@@ -105,7 +107,7 @@ export function ExerciseBrowser({
         getItemType={(item) => item.type}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[styles.list, { paddingBottom: spacing.lg + keyboardHeight }]}
         ListEmptyComponent={
           <EmptyState
             icon="magnify"
@@ -139,6 +141,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   search: { flex: 1 },
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  list: { paddingHorizontal: spacing.lg },
   heading: { paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

@@ -1,9 +1,9 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../../components/common/Screen';
 import { StackHeader } from '../../../components/common/StackHeader';
-import { useAndroidBack } from '../../../components/common/useAndroidBack';
 
 interface StepScreenProps {
   children: ReactNode;
@@ -16,7 +16,8 @@ interface StepScreenProps {
 
 export function StepScreen({ onBack, title, ...screenProps }: StepScreenProps): ReactElement {
   const { t } = useTranslation();
-  useAndroidBack(true, onBack);
+  // Covers Android's back button and iOS's swipe back.
+  usePreventRemove(true, onBack);
   return (
     <Screen
       {...screenProps}

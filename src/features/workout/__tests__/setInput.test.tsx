@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import {
   buildDraft,
@@ -88,6 +89,17 @@ describe('a set row', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Increase Weight' }));
 
     expect(screen.getByLabelText('Set 1, weight')).toHaveDisplayValue('102.5');
+  });
+
+  it('shows the keyboard bar again when a tap reopens the keyboard without a focus event', () => {
+    renderSet();
+    const input = screen.getByLabelText('Set 1, weight');
+    fireEvent(input, 'focus');
+    act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+
+    fireEvent.press(input);
+
+    expect(screen.getByRole('button', { name: 'Increase Weight' })).toBeOnTheScreen();
   });
 
   it('keeps the previous values visible after typing', () => {

@@ -87,6 +87,8 @@ export function SetInput({ set, field, label, recordKind }: SetInputProps): Reac
             setIsFocused(true);
             reportFocus(address);
           }}
+          // Android's back button hides the keyboard without a blur, so no focus event follows.
+          onPress={() => reportFocus(address)}
           onBlur={() => setIsFocused(false)}
           onSubmitEditing={() => focusNextField(address)}
           submitBehavior="submit"

@@ -7,10 +7,10 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { ScrollViewContainer } from 'react-native-reorderable-list';
 
+import { useKeyboardHeight } from '../../../../components/common/useKeyboardHeight';
 import { spacing } from '../../../../constants/theme';
 import { findDueSet, type FieldAddress } from '../../../../domain/draft/progress';
 import { useDraftSelector } from '../../hooks/useDraft';
@@ -37,7 +37,7 @@ export function SetScrollView({
   children,
 }: SetScrollViewProps): ReactElement {
   const { getInput } = useFocusControls();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
