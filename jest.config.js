@@ -34,6 +34,7 @@ function createDeviceProject(platform, testMatch) {
 }
 
 const DEVICE_SERVICE_TESTS = '<rootDir>/src/services/expo/**/*.test.{ts,tsx}';
+const APP_TEST = '<rootDir>/src/__tests__/App.test.tsx';
 const COMPONENT_TESTS = '<rootDir>/src/**/*.test.tsx';
 
 module.exports = {
@@ -45,7 +46,7 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/src/services/expo/'],
     },
     createDeviceProject('ios', [DEVICE_SERVICE_TESTS, COMPONENT_TESTS]),
-    createDeviceProject('android', [DEVICE_SERVICE_TESTS]),
+    createDeviceProject('android', [DEVICE_SERVICE_TESTS, APP_TEST]),
     {
       // jest-expo replaces `fetch`, so tests against the real server run in plain Node.
       ...sharedOptions,
