@@ -72,7 +72,8 @@ export function createNumberFormatters(locale: string, t: TFunction): NumberForm
   }
 
   function formatWithUnit(formattedValue: string, unit: WeightUnit): string {
-    return `${formattedValue} ${t(`terms.unit.${unit}`)}`;
+    // The no-break space keeps the unit on its number's line.
+    return `${formattedValue}\u00a0${t(`terms.unit.${unit}`)}`;
   }
 
   return {

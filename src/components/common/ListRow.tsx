@@ -50,20 +50,22 @@ export function ListRow({
       {leading}
       {icon && <IconCircle icon={icon} color={isDestructive ? colors.red : iconColor} />}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={isDestructive ? colors.redLight : colors.text}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color={colors.textSecondary}>
-            {subtitle}
+        <View style={styles.titles}>
+          <AppText variant="bodyStrong" color={isDestructive ? colors.redLight : colors.text}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color={colors.textSecondary}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText variant="detail" color={colors.textSecondary}>
+            {value}
           </AppText>
         ) : null}
       </View>
-      {value ? (
-        <AppText variant="detail" color={colors.textSecondary} style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
       {trailing}
       {hasChevron && <Icon name="chevron-right" size={20} color={colors.textSecondary} />}
     </>
@@ -98,6 +100,13 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 10,
   },
-  texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  // The value moves below the titles when both do not fit on one line.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

@@ -32,17 +32,17 @@ describe('numbers', () => {
   });
 
   test('keep two decimals of a set in the unit it was typed in', () => {
-    expect(numbers.formatSetWeight(buildSet(101.25, 5), 'kg')).toBe('101.25 kg');
+    expect(numbers.formatSetWeight(buildSet(101.25, 5), 'kg')).toBe('101.25\u00a0kg');
   });
 
   test('keep one decimal of a converted set', () => {
     expect(numbers.formatSetWeight(buildSet(61.23497, 5, { enteredUnit: 'lb' }), 'kg')).toBe(
-      '61.2 kg',
+      '61.2\u00a0kg',
     );
   });
 
   test('round a volume to an integer', () => {
-    expect(numbers.formatVolume(2800, 'lb')).toBe('6,173 lb');
+    expect(numbers.formatVolume(2800, 'lb')).toBe('6,173\u00a0lb');
   });
 });
 
@@ -94,7 +94,7 @@ describe('numbers on Hermes for iOS', () => {
   afterEach(() => jest.restoreAllMocks());
 
   test('round a tie away from zero', () => {
-    expect(createNumberFormatters('en', t).formatWeight(101.25, 'kg')).toBe('101.3 kg');
+    expect(createNumberFormatters('en', t).formatWeight(101.25, 'kg')).toBe('101.3\u00a0kg');
   });
 
   test('have Latin digits and separators in Arabic', () => {
