@@ -17,7 +17,8 @@ SQUAT_FRAMES_PER_SECOND = 10
 ENCODER_OPTIONS = {
     "libx264": {"preset": "veryfast"},
     "libx265": {"preset": "ultrafast", "x265-params": "log-level=none"},
-    "libvpx": {"deadline": "realtime", "b": "1M"},
+    # The threads of libvpx busy-wait, which makes it ten times slower on a loaded machine.
+    "libvpx": {"deadline": "realtime", "cpu-used": "4", "threads": "1", "b": "1M"},
 }
 
 
