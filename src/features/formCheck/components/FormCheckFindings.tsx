@@ -6,13 +6,12 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { StatStrip } from '../../../components/common/StatStrip';
+import { MISSING_VALUE } from '../../../constants/text';
 import { colors } from '../../../constants/theme';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { IconLine } from '../../media';
 import { FrameCard } from './FrameCard';
 import type { Playback } from './PlaybackSheet';
-
-const MISSING_VALUE = '—';
 
 interface FormCheckFindingsProps {
   result: FormCheckResult;
