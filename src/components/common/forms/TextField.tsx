@@ -5,6 +5,7 @@ import { colors, spacing } from '../../../constants/theme';
 import { AppText } from '../AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldFrame, type FieldFrameProps, fieldStyles } from './FieldFrame';
+import { useImmediateText } from './useImmediateText';
 
 export interface TextFieldProps extends FieldFrameProps, Omit<AppTextInputProps, 'style'> {
   /** Shown after the value: `kg`, say. */
@@ -20,11 +21,14 @@ export function TextField({
   style,
   unit,
   action,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const [text, setTypedText] = useImmediateText(value);
   return (
     <FieldFrame label={label} hint={hint} error={error} style={style}>
       <View
@@ -38,6 +42,11 @@ export function TextField({
         <AppTextInput
           aria-label={label}
           {...inputProps}
+          value={text}
+          onChangeText={(typedText) => {
+            setTypedText(typedText);
+            onChangeText?.(typedText);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
