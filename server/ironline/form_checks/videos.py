@@ -3,6 +3,7 @@
 from pathlib import Path
 
 from ironline.errors import ApiError
+from ironline.form_checks.remux import copy_video_stream
 from ironline.limits import Limit
 from ironline.vision.video import InvalidVideoError, VideoMetadata, read_frame_at, read_metadata
 
@@ -46,15 +47,16 @@ def check_limits(metadata: VideoMetadata) -> None:
 
 
 def accept_video(upload_path: Path) -> Path:
-    """Write a thumbnail, give `upload_path` the suffix of its format, and return the new path."""
+    """Replace `upload_path` with a thumbnail and the video without metadata; return its path."""
     try:
         metadata = read_metadata(upload_path)
         check_limits(metadata)
         thumbnail = read_frame_at(upload_path, metadata.duration_seconds / 2, THUMBNAIL_MAX_SIDE)
+        video_path = upload_path.with_name("video.webm" if metadata.is_matroska else "video.mp4")
+        copy_video_stream(upload_path, video_path, is_matroska=metadata.is_matroska)
     except InvalidVideoError as error:
         message = f"file must be an intact MP4, MOV or WebM video: {error}"
         raise UnreadableVideoError(message) from error
     thumbnail.save(upload_path.with_name(THUMBNAIL_FILE_NAME))
-    return upload_path.rename(
-        upload_path.with_name("video.webm" if metadata.is_matroska else "video.mp4")
-    )
+    upload_path.unlink()
+    return video_path
