@@ -22,7 +22,9 @@ JOB_HANDLERS: JobHandlers = {
 
 def main() -> None:
     configure_logging(structlog.processors.JSONRenderer())
-    create_celery_app(load_settings(), JOB_HANDLERS).worker_main(["worker", *sys.argv[1:]])
+    # Celery would otherwise print a banner, and lower the log level to warnings only.
+    arguments = ["--quiet", "worker", "--loglevel=INFO", *sys.argv[1:]]
+    create_celery_app(load_settings(), JOB_HANDLERS).worker_main(arguments)
 
 
 if __name__ == "__main__":

@@ -29,7 +29,7 @@ class JobFailedError(Exception):
         self.code = code
 
 
-# A handler returns its result and writes nothing, which makes every task idempotent.
+# A handler returns its result and writes no row, which makes every task idempotent.
 JobHandler = Callable[[JobContext], ApiModel]
 JobHandlers = Mapping[JobKind, JobHandler]
 
@@ -43,9 +43,11 @@ def run_job(database: Database, settings: Settings, handlers: JobHandlers, job_i
     try:
         result = handlers[job.kind](JobContext(database, settings, job.user_id, job.params))
     except JobFailedError as error:
+        logger.info("job_failed", job_id=job.id, kind=job.kind, error_code=error.code)
         finish_attempt(database, job, error_code=error.code)
     except Exception:
         logger.exception("job_crashed", job_id=job.id, kind=job.kind)
         finish_attempt(database, job, error_code="job_failed")
     else:
+        logger.info("job_done", job_id=job.id, kind=job.kind)
         finish_attempt(database, job, result=result.model_dump(mode="json", by_alias=True))

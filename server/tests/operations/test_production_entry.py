@@ -7,12 +7,22 @@ import httpx2
 import pytest
 from pydantic import ValidationError
 
-from dev.processes import HOST, build_environment, find_free_port, run_process, wait_for_port
+from dev.processes import (
+    HOST,
+    build_environment,
+    find_free_port,
+    run_process,
+    run_redis,
+    wait_for_port,
+    wait_until,
+)
 from dev.settings import SERVER_DIRECTORY
 from ironline.config import Settings
+from ironline.jobs.publisher import CeleryJobPublisher
 from ironline.migrate import migrate_database
 from ironline.production import create_production_app
 from tests.client import PASSWORD
+from tests.nutrition.builders import request_adjustment
 
 LIST_IMPORTED_PACKAGES = """
 import sys
@@ -125,6 +135,21 @@ def test_log_holds_no_password_token_or_code(api, log_path):
     log = read_log(api, log_path)
 
     assert [text for text in (PASSWORD, token, "provider-code", "qwerty") if text in log] == []
+
+
+def test_worker_runs_a_job_and_logs_it_as_json(client, tmp_path):
+    job_id = request_adjustment(client)["id"]
+    command = [sys.executable, "-m", "ironline.worker", "--concurrency", "1"]
+    worker_log_path = tmp_path / "worker.log"
+
+    with run_redis(tmp_path) as redis_url:
+        CeleryJobPublisher(redis_url).publish(job_id)
+        environment = build_production_environment(tmp_path) | {"REDIS_URL": redis_url}
+        with run_process(command, environment, worker_log_path):
+            wait_until(lambda: client.get(f"/jobs/{job_id}").json()["status"] != "pending")
+
+    (line,) = [line for line in worker_log_path.read_text().splitlines() if "job_id" in line]
+    assert json.loads(line)["event"] == "job_done"
 
 
 def test_env_example_lists_every_setting():
