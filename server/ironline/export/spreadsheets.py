@@ -62,13 +62,10 @@ def _resolve_merges(custom_exercises: Sequence[ExerciseRow]) -> dict[str, Exerci
     targets = {exercise.id: exercise.merged_into_id for exercise in custom_exercises}
 
     def follow_merges(exercise_id: str) -> str:
-        chain = [exercise_id]
-        while (next_id := targets.get(chain[-1])) is not None:
-            if next_id in chain:
-                # Two offline phones merged exercises into each other. The app picks this id too.
-                return min(chain[chain.index(next_id) :])
-            chain.append(next_id)
-        return chain[-1]
+        # Sync rejects a merge that would close a cycle.
+        while (target_id := targets.get(exercise_id)) is not None:
+            exercise_id = target_id
+        return exercise_id
 
     return {exercise_id: exercises_by_id[follow_merges(exercise_id)] for exercise_id in targets}
 

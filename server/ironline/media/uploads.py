@@ -24,7 +24,7 @@ FILE_FIELD_NAME = "file"
 MAX_FIELD_COUNT = 10
 MULTIPART_OVERHEAD_BYTE_COUNT = 16_384
 CHUNK_BYTE_COUNT = 1_048_576
-UPLOAD_RATE_LIMIT = RateLimit("upload", "60/hour")
+UPLOADS_PER_USER = RateLimit("upload per user", "60/hour")
 
 FieldsT = TypeVar("FieldsT", bound=ApiModel)
 

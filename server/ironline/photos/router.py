@@ -14,7 +14,7 @@ from ironline.limits import Limit
 from ironline.media.records import delete_record, load_record, select_records
 from ironline.media.responses import build_media_response
 from ironline.media.storage import BYTES_PER_MEGABYTE, create_record_directory
-from ironline.media.uploads import UPLOAD_RATE_LIMIT, describe_upload, receive_upload
+from ironline.media.uploads import UPLOADS_PER_USER, describe_upload, receive_upload
 from ironline.photos.images import THUMBNAIL_FILE_NAME
 from ironline.photos.models import PhotoCheckin
 from ironline.photos.schemas import PhotoJobParams, PhotoUploadFields, PhotoView
@@ -44,7 +44,7 @@ async def create_photo(
     publisher: JobPublisherDep,
     rate_limiter: RateLimiterDep,
 ) -> PhotoView:
-    rate_limiter.check(UPLOAD_RATE_LIMIT, user_id)
+    rate_limiter.check(UPLOADS_PER_USER, user_id)
     photo_id = create_id()
     with create_record_directory(settings, user_id, photo_id) as directory:
         upload_path = directory / "upload"
