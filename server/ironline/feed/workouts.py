@@ -95,7 +95,7 @@ def _load_feed_workouts(
             author=LifterName(user_id=workout.user_id, display_name=display_name),
             name=workout.name,
             date=workout.date,
-            duration_ms=(workout.ended_at_ms or workout.started_at_ms) - workout.started_at_ms,
+            duration_ms=_calculate_duration_ms(workout),
             volume_kg=workout.volume_kg,
             set_count=workout.set_count,
             heart_count=heart_count,
@@ -104,3 +104,8 @@ def _load_feed_workouts(
         for workout, display_name, heart_count, has_own_heart in rows
     }
     return [workouts_by_id[workout_id] for workout_id in workout_ids]
+
+
+def _calculate_duration_ms(workout: WorkoutSession) -> int:
+    # The end precedes the start when the phone's clock was set back during the workout.
+    return max(0, (workout.ended_at_ms or 0) - workout.started_at_ms)

@@ -58,3 +58,10 @@ def test_detail_holds_sets_and_names_a_custom_exercise(ana, ben):
             ],
         }
     ]
+
+
+def test_workout_that_ends_before_its_start_has_no_duration(ana):
+    crew_id = create_crew(ana)
+    log_workout(ana, startedAtMs=2_000, endedAtMs=1_000)
+
+    assert list_feed(ana, crew_id)[0]["durationMs"] == 0
