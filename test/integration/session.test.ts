@@ -110,6 +110,15 @@ test('signing out uploads first and leaves no synced row on the phone', async ()
   expect(await countServerWorkouts(session)).toBe(2);
 });
 
+test('signing out with a revoked token leaves no synced row on the phone', async () => {
+  await phone.saveWorkout(buildWorkout('2026-06-10'));
+  await server.request('POST', '/auth/logout', session.token);
+
+  await phone.store.dispatch(signOut());
+
+  expect(await phone.storage.getAllKeys()).toEqual([]);
+});
+
 test('signing out revokes the token', async () => {
   await phone.store.dispatch(signOut());
 

@@ -45,19 +45,26 @@ export function openSession({ token, userId, email }: AuthSession): AppThunk<Pro
   };
 }
 
-/** Forgets the token and resets the store, then runs `cleanUp` on the account's stored data. */
-export function closeSession(
-  cleanUp?: (accountStorage: AccountStorage) => Promise<void>,
-): AppThunk<Promise<void>> {
-  return async (dispatch, getState, services) => {
+/** Returns the signed-in account's storage, which stays usable after its session has closed. */
+function getAccountStorage(): AppThunk<AccountStorage | null> {
+  return (_dispatch, getState, { storage }) => {
     const userId = selectUserId(getState());
+    return userId === null ? null : new AccountStorage(storage, userId);
+  };
+}
+
+/** Forgets the token and resets the store, then runs `removeStoredData`. */
+export function closeSession(
+  removeStoredData?: () => Promise<void> | undefined,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, services) => {
     dispatch(sessionClosed());
     // This also aborts the requests in flight.
     dispatch(api.util.resetApiState());
     await dispatch(
       attemptWrite(async () => {
         await removeAccount(services.secureStorage);
-        if (userId !== null) await cleanUp?.(new AccountStorage(services.storage, userId));
+        await removeStoredData?.();
       }),
     );
   };
@@ -66,25 +73,29 @@ export function closeSession(
 /** Signs out, online or not. Unsynced operations and the active workout wait for this account. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    // A 401 to either request closes the session before the cache is cleared.
+    const accountStorage = dispatch(getAccountStorage());
     await dispatch(syncNow());
-    if (selectIsOnline(getState())) {
+    if (selectUserId(getState()) !== null && selectIsOnline(getState())) {
       await dispatch(api.endpoints.logOut.initiate(undefined, { track: false }));
     }
-    await dispatch(closeSession((accountStorage) => accountStorage.clearCache()));
+    await dispatch(closeSession(() => accountStorage?.clearCache()));
   };
 }
 
 /** Signs out and removes everything that the phone stores for a deleted account. */
 export function eraseAccountData(): AppThunk<Promise<void>> {
-  return closeSession((accountStorage) => accountStorage.clearAll());
+  return (dispatch) => {
+    const accountStorage = dispatch(getAccountStorage());
+    return dispatch(closeSession(() => accountStorage?.clearAll()));
+  };
 }
 
 /** Removes the unreadable keys and the cache, which the next sync downloads again. */
 export function discardUnreadableData(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { storage }) => {
-    const userId = selectUserId(getState());
-    if (userId === null) return;
-    const accountStorage = new AccountStorage(storage, userId);
+  return async (dispatch, getState) => {
+    const accountStorage = dispatch(getAccountStorage());
+    if (accountStorage === null) return;
     const { unreadableKeys } = getState().storageStatus;
     await dispatch(
       attemptWrite(async () => {
