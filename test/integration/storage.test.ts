@@ -1,12 +1,13 @@
 import { buildHistory } from '../../dev/benchmarks/history';
 import { countSets } from '../../src/domain/sets';
 import { draftRestored } from '../../src/store/activeWorkout/activeWorkoutSlice';
+import { selectRoutines } from '../../src/store/rows/selectors';
 import { saveRows } from '../../src/store/rows/thunks';
 import { selectSessionStatus } from '../../src/store/session/selectors';
 import { discardUnreadableData, retryLoad } from '../../src/store/session/thunks';
 import { selectHasUnreadableData } from '../../src/store/storageStatus/storageStatusSlice';
 import { buildDraft } from '../builders/drafts';
-import { buildProfile, buildWorkout } from '../builders/rows';
+import { buildProfile, buildRoutine, buildWorkout } from '../builders/rows';
 import { setUpTestServer } from './support/TestServer';
 
 const LONG_HISTORY_TIMEOUT_MS = 180_000;
@@ -68,6 +69,23 @@ describe('when one month fails to read', () => {
 
     expect(getDates()).toEqual(['2026-06-10', '2026-06-11']);
   });
+});
+
+test('an edit made while the queue is unreadable supersedes the unreadable ones', async () => {
+  const routine = buildRoutine();
+  const saveName = (name) => phone.store.dispatch(saveRows('routine', [{ ...routine, name }]));
+  phone.isOnline = false;
+  await saveName('First');
+  await saveName('Second');
+  phone.kill();
+  phone.storage.shouldFailRead = (key) => key.includes('/queue/');
+  await phone.launch();
+  await saveName('Third');
+  phone.storage.shouldFailRead = () => false;
+
+  await phone.store.dispatch(retryLoad());
+
+  expect(selectRoutines(phone.state)).toMatchObject([{ name: 'Third' }]);
 });
 
 test('an unreadable profile is an error, not a new account', async () => {

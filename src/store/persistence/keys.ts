@@ -17,6 +17,13 @@ export function buildEntryKey(userId: string, { sequence, operation }: QueueEntr
   return buildKey(userId, 'queue', String(sequence), operation.id);
 }
 
+/** Returns the sequence number in a queue entry's `key`, or null for any other key. */
+export function parseEntrySequence(key: string): number | null {
+  const { kind, names } = parseKey(key);
+  const sequence = Number(names[0]);
+  return kind === 'queue' && Number.isInteger(sequence) ? sequence : null;
+}
+
 export function parseKey(key: string): { userId: string; kind: string; names: string[] } {
   const [userId = '', kind = '', ...names] = key.split('/');
   return { userId, kind, names };

@@ -1,6 +1,7 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
+import { parseEntrySequence } from '../persistence/keys';
 import { accountLoaded } from '../session/actions';
 import { syncProgressSaved } from '../sync/actions';
 import type { QueueEntry, QueueUpdate } from './types';
@@ -12,6 +13,12 @@ interface QueueState {
 }
 
 const initialState: QueueState = { entries: [], nextSequence: 0 };
+
+/** Counts unreadable entries too: once a retry reads them, they must precede every later save. */
+function getNextSequence(entries: QueueEntry[], unreadableKeys: string[]): number {
+  const unreadableSequences = unreadableKeys.flatMap((key) => parseEntrySequence(key) ?? []);
+  return Math.max(entries.at(-1)?.sequence ?? -1, ...unreadableSequences) + 1;
+}
 
 function applyUpdate(state: QueueState, { updatedEntries, removedEntries }: QueueUpdate): void {
   if (updatedEntries.length === 0 && removedEntries.length === 0) return;
@@ -39,7 +46,7 @@ export const queueSlice = createSlice({
     builder
       .addCase(accountLoaded, (_state, { payload }) => ({
         entries: payload.queueEntries,
-        nextSequence: (payload.queueEntries.at(-1)?.sequence ?? -1) + 1,
+        nextSequence: getNextSequence(payload.queueEntries, payload.unreadableKeys),
       }))
       .addCase(syncProgressSaved, (state, { payload }) => applyUpdate(state, payload.queueUpdate));
   },
