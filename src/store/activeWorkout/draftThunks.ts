@@ -30,7 +30,9 @@ export function editDraft(kind: DraftKind, edit: DraftEdit): AppThunk<boolean> {
     const draft = selectDraft(getState(), kind);
     if (!draft) return true;
     const editedDraft = edit(draft, selectSuggestionSources(getState()));
-    if (countDraftSets(editedDraft) > LIMITS.workoutSetCount.max) return false;
+    // Suggested warm-ups can start a routine above the limit, and such a draft must stay editable.
+    const maxSetCount = Math.max(LIMITS.workoutSetCount.max, countDraftSets(draft));
+    if (countDraftSets(editedDraft) > maxSetCount) return false;
     dispatch(ACTIONS_BY_KIND[kind].draftChanged(editedDraft));
     return true;
   };

@@ -9,7 +9,10 @@ import {
 } from '../../../../test/support/createTestStore';
 import { toLocalDate } from '../../../domain/dates';
 import { createDraftFromWorkout } from '../../../domain/draft/createDraft';
+import { countDraftSets } from '../../../domain/draft/progress';
+import { removeSet } from '../../../domain/draft/setEdits';
 import { addExercises } from '../../../domain/draft/suggestedEdits';
+import { createRoutineExercise } from '../../../domain/routines';
 import { createDefaultTrainingSettings } from '../../../domain/trainingSettings';
 import { selectWorkouts } from '../../rows/selectors';
 import { editDraft, logSet } from '../draftThunks';
@@ -101,6 +104,18 @@ describe('logSet', () => {
 });
 
 describe('editDraft', () => {
+  it('removes a set from a workout that started with more than 500', async () => {
+    const store = createTestStore();
+    const exercises = [{ ...createRoutineExercise('squat'), setCount: 502 }];
+    await store.dispatch(startWorkout({ name: '', routineId: null, exercises }));
+
+    store.dispatch(
+      editDraft('activeWorkout', (draft) => removeSet(draft, draft.exercises[0]!.sets[0]!.key)),
+    );
+
+    expect(countDraftSets(store.getState().activeWorkout.draft!)).toBe(501);
+  });
+
   it('refuses an edit that exceeds 500 sets', async () => {
     const { store } = await startBench();
     const requests = [{ exerciseId: 'squat', setCount: 498 }];
