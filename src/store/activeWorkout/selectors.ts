@@ -26,6 +26,11 @@ export function selectHasActiveWorkout(state: RootState): boolean {
   return state.activeWorkout.draft !== null;
 }
 
+/** The store holds one edited workout, so a second editor would replace the first one's draft. */
+export function selectIsEditorOpen(state: RootState): boolean {
+  return state.editedWorkout.draft !== null;
+}
+
 export function selectRestTimer(state: RootState): RestTimer | null {
   return state.activeWorkout.draft?.restTimer ?? null;
 }

@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { buildDraft } from '../../../../test/builders/drafts';
 import { buildFeedWorkout } from '../../../../test/builders/feed';
 import { buildWorkout } from '../../../../test/builders/rows';
 import { FakeApi } from '../../../../test/fakes/FakeApi';
 import { renderApp } from '../../../../test/support/renderApp';
+import { editedWorkoutSlice } from '../../../store/activeWorkout/editedWorkoutSlice';
 
 const WORKOUT = buildWorkout('2026-01-05');
 
@@ -24,6 +26,14 @@ test('a workout shows the hearts that it received', async () => {
   await openWorkout(new FakeApi({ [`GET /shared-workouts/${WORKOUT.id}`]: () => sharedWorkout }));
 
   expect(screen.getByText('2 hearts')).toBeOnTheScreen();
+});
+
+test('a workout cannot be edited while the editor holds another one', async () => {
+  const store = await openWorkout(new FakeApi());
+
+  act(() => void store.dispatch(editedWorkoutSlice.actions.draftOpened(buildDraft())));
+
+  expect(screen.getByRole('button', { name: 'Edit' })).toBeDisabled();
 });
 
 test('a workout that the server lacks shows without hearts', async () => {

@@ -16,6 +16,7 @@ import { StackHeader } from '../../../components/common/StackHeader';
 import { colors, spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { ScreenProps } from '../../../navigation/routes';
+import { selectIsEditorOpen } from '../../../store/activeWorkout/selectors';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectWorkoutById } from '../../../store/rows/selectors';
 import { deleteRow } from '../../../store/rows/thunks';
@@ -35,6 +36,7 @@ export function WorkoutDetailScreen({
   const { repeatWorkout } = useStartWorkout();
   const workout = useAppSelector((state) => selectWorkoutById(state, workoutId));
   const isRejected = useAppSelector((state) => selectIsRowRejected(state, workoutId));
+  const isEditorOpen = useAppSelector(selectIsEditorOpen);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   async function deleteWorkout(): Promise<void> {
@@ -69,6 +71,7 @@ export function WorkoutDetailScreen({
       <IconButton
         icon="pencil-outline"
         label={t('common.edit')}
+        isDisabled={isEditorOpen}
         onPress={() => navigation.navigate('EditWorkout', { workoutId })}
       />
       <IconButton
