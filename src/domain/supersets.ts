@@ -1,3 +1,5 @@
+import { insertItem } from './arrays';
+
 interface SupersetMember {
   supersetGroup: number | null;
 }
@@ -55,5 +57,26 @@ export function removeFromSuperset<Member extends SupersetMember>(
     exercises.map((exercise, otherIndex) =>
       otherIndex === index ? { ...exercise, supersetGroup: null } : exercise,
     ),
+  );
+}
+
+/** Undoes the removal of the exercise with `key` from `exercisesBefore`. Later edits are kept. */
+export function restoreRemovedExercise<Member extends SupersetMember & { key: string | number }>(
+  exercises: readonly Member[],
+  exercisesBefore: readonly Member[],
+  key: Member['key'],
+): Member[] {
+  const index = exercisesBefore.findIndex((exercise) => exercise.key === key);
+  const removedExercise = exercisesBefore[index];
+  if (!removedExercise || exercises.some((exercise) => exercise.key === key)) return [...exercises];
+  // The removal can have dissolved or renumbered supersets.
+  const groupsByKey = new Map(
+    exercisesBefore.map((exercise) => [exercise.key, exercise.supersetGroup]),
+  );
+  return normalizeSupersets(
+    insertItem(exercises, index, removedExercise).map((exercise) => ({
+      ...exercise,
+      supersetGroup: groupsByKey.get(exercise.key) ?? null,
+    })),
   );
 }

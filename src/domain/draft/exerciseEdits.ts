@@ -1,5 +1,10 @@
-import { insertItem, moveItem } from '../arrays';
-import { linkWithNext, normalizeSupersets, removeFromSuperset } from '../supersets';
+import { moveItem } from '../arrays';
+import {
+  linkWithNext,
+  normalizeSupersets,
+  removeFromSuperset,
+  restoreRemovedExercise,
+} from '../supersets';
 import { changeExercise, findExercise, findExerciseIndex } from './lookup';
 import { createDraftSet, isSetTouched } from './setValues';
 import type {
@@ -48,15 +53,8 @@ export function restoreExercise(
   draftBefore: WorkoutDraft,
   exerciseKey: number,
 ): WorkoutDraft {
-  const index = findExerciseIndex(draftBefore, exerciseKey);
-  const removedExercise = draftBefore.exercises[index];
-  if (!removedExercise || findExercise(draft, exerciseKey)) return draft;
-  // The removal can have dissolved or renumbered supersets.
-  const exercises = insertItem(draft.exercises, index, removedExercise).map((exercise) => ({
-    ...exercise,
-    supersetGroup: findExercise(draftBefore, exercise.key)?.supersetGroup ?? null,
-  }));
-  return setExercises(draft, exercises);
+  const exercises = restoreRemovedExercise(draft.exercises, draftBefore.exercises, exerciseKey);
+  return { ...draft, exercises };
 }
 
 export function moveExercise(

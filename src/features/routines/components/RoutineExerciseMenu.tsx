@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../../components/common/overlays/ActionSheet';
 import type { SheetAction } from '../../../components/common/overlays/ActionSheet';
-import { useToast } from '../../../components/common/overlays/ToastProvider';
+import { useMoveActions } from '../../../components/common/overlays/useMoveActions';
 import { moveItem } from '../../../domain/arrays';
 import { linkWithNext, removeFromSuperset } from '../../../domain/supersets';
 import { ExercisePicker, useExerciseName } from '../../exercises';
 import { NoteSheet } from '../../workout';
-import { useMoveActions } from '../hooks/useMoveActions';
 import type { EditedExercise } from '../hooks/useRoutineForm';
 
 interface RoutineExerciseMenuProps {
@@ -18,6 +17,7 @@ interface RoutineExerciseMenuProps {
   exerciseKey: string | null;
   onChange: (exercises: EditedExercise[]) => void;
   onUpdate: (exercise: EditedExercise) => void;
+  onRemove: (exercise: EditedExercise) => void;
   onClose: () => void;
 }
 
@@ -27,11 +27,11 @@ export function RoutineExerciseMenu({
   exerciseKey,
   onChange,
   onUpdate,
+  onRemove,
   onClose,
 }: RoutineExerciseMenuProps): ReactElement {
   const { t } = useTranslation();
   const getExerciseName = useExerciseName();
-  const showToast = useToast();
   const [noteExercise, setNoteExercise] = useState<EditedExercise | null>(null);
   const [replacedExercise, setReplacedExercise] = useState<EditedExercise | null>(null);
   const index = exercises.findIndex(({ key }) => key === exerciseKey);
@@ -58,14 +58,6 @@ export function RoutineExerciseMenu({
       });
     }
     return actions;
-  }
-
-  function removeExercise(exercise: EditedExercise): void {
-    onChange(exercises.filter((other) => other !== exercise));
-    showToast({
-      message: t('workout.exercise.removed', { name: getExerciseName(exercise.exerciseId) }),
-      onUndo: () => onChange(exercises),
-    });
   }
 
   function replaceExercise([exerciseId]: string[]): void {
@@ -97,7 +89,7 @@ export function RoutineExerciseMenu({
               label: t('workout.exercise.remove'),
               icon: 'trash-can-outline',
               isDestructive: true,
-              onPress: () => removeExercise(menuExercise),
+              onPress: () => onRemove(menuExercise),
             },
           ]}
         />

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../../components/common/overlays/ActionSheet';
 import { useConfirm } from '../../../components/common/overlays/ConfirmProvider';
+import { useMoveActions } from '../../../components/common/overlays/useMoveActions';
 import { LIMITS } from '../../../domain/limits.generated';
 import type { Routine } from '../../../domain/types';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { addRoutines, moveRoutine } from '../../../store/routines/thunks';
 import { selectRoutines } from '../../../store/rows/selectors';
 import { deleteRow } from '../../../store/rows/thunks';
-import { useMoveActions } from '../hooks/useMoveActions';
 
 interface RoutineMenuProps {
   routine: Routine;

@@ -8,17 +8,18 @@ import ReorderableList from 'react-native-reorderable-list';
 import { Button } from '../../../components/common/Button';
 import { FormTextField } from '../../../components/common/forms/FormTextField';
 import { Notice } from '../../../components/common/Notice';
+import { useToast } from '../../../components/common/overlays/ToastProvider';
 import { Screen } from '../../../components/common/Screen';
 import { StackHeader } from '../../../components/common/StackHeader';
 import { spacing } from '../../../constants/theme';
 import { moveItem } from '../../../domain/arrays';
 import { createRoutineExercise } from '../../../domain/routines';
-import { normalizeSupersets } from '../../../domain/supersets';
+import { normalizeSupersets, restoreRemovedExercise } from '../../../domain/supersets';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRoutines, selectWorkoutById } from '../../../store/rows/selectors';
-import { ExercisePicker } from '../../exercises';
+import { ExercisePicker, useExerciseName } from '../../exercises';
 import { useReorderGesture } from '../../workout';
 import { RoutineExerciseCard } from '../components/RoutineExerciseCard';
 import { RoutineExerciseMenu } from '../components/RoutineExerciseMenu';
@@ -28,6 +29,8 @@ import type { EditedExercise } from '../hooks/useRoutineForm';
 export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>): ReactElement {
   const { t } = useTranslation();
   const { createId } = useServices();
+  const getExerciseName = useExerciseName();
+  const showToast = useToast();
   const routine = useAppSelector(selectRoutines).find(({ id }) => id === route.params?.routineId);
   const sourceWorkout = useAppSelector((state) =>
     selectWorkoutById(state, route.params?.sourceWorkoutId ?? ''),
@@ -50,6 +53,18 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>): Re
 
   function updateExercise(updated: EditedExercise): void {
     setExercises(exercises.map((exercise) => (exercise.key === updated.key ? updated : exercise)));
+  }
+
+  function removeExercise({ key, exerciseId }: EditedExercise): void {
+    setExercises(exercises.filter((exercise) => exercise.key !== key));
+    showToast({
+      message: t('workout.exercise.removed', { name: getExerciseName(exerciseId) }),
+      onUndo: () =>
+        void form.setValues((values) => ({
+          ...values,
+          exercises: restoreRemovedExercise(values.exercises, exercises, key),
+        })),
+    });
   }
 
   return (
@@ -115,6 +130,7 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>): Re
         exerciseKey={menuKey}
         onChange={setExercises}
         onUpdate={updateExercise}
+        onRemove={removeExercise}
         onClose={() => setMenuKey(null)}
       />
     </FormikProvider>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '../../../components/common/overlays/ActionSheet';
 import { useToast } from '../../../components/common/overlays/ToastProvider';
+import { useMoveActions } from '../../../components/common/overlays/useMoveActions';
 import {
   linkExerciseWithNext,
   moveExercise,
@@ -10,7 +11,6 @@ import {
   restoreExercise,
   unlinkExercise,
 } from '../../../domain/draft/exerciseEdits';
-import { findExerciseIndex } from '../../../domain/draft/lookup';
 import { findExerciseGroup } from '../../../domain/draft/progress';
 import { useExerciseName } from '../../exercises';
 import { useDraftSelector, useEditDraft } from '../hooks/useDraft';
@@ -33,13 +33,15 @@ export function ExerciseActions({
   const editDraft = useEditDraft();
   const showToast = useToast();
   const shownDraft = useDraftSelector((draft) => draft);
-  if (!shownDraft) return null;
-
-  const index = findExerciseIndex(shownDraft, exerciseKey);
-  const exercise = shownDraft.exercises[index];
-  if (!exercise) return null;
+  const exercises = shownDraft?.exercises ?? [];
+  const index = exercises.findIndex(({ key }) => key === exerciseKey);
+  const moveActions = useMoveActions(index, exercises.length, (toIndex) =>
+    editDraft((draft) => moveExercise(draft, index, toIndex)),
+  );
+  const exercise = exercises[index];
+  if (!shownDraft || !exercise) return null;
   const name = getExerciseName(exercise.exerciseId);
-  const isLast = index === shownDraft.exercises.length - 1;
+  const isLast = index === exercises.length - 1;
   const endsGroup = findExerciseGroup(shownDraft, exerciseKey).at(-1) === exercise;
 
   const actions: (SheetAction | false)[] = [
@@ -60,16 +62,7 @@ export function ExerciseActions({
       icon: 'link-variant-off',
       onPress: () => editDraft((draft) => unlinkExercise(draft, exerciseKey)),
     },
-    index > 0 && {
-      label: t('workout.moveUp'),
-      icon: 'arrow-up',
-      onPress: () => editDraft((draft) => moveExercise(draft, index, index - 1)),
-    },
-    !isLast && {
-      label: t('workout.moveDown'),
-      icon: 'arrow-down',
-      onPress: () => editDraft((draft) => moveExercise(draft, index, index + 1)),
-    },
+    ...moveActions,
     {
       label: t('workout.exercise.remove'),
       icon: 'trash-can-outline',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { SheetAction } from '../../../components/common/overlays/ActionSheet';
+import type { SheetAction } from './ActionSheet';
 
 /** Returns the menu actions that move the item at `index`, for those who cannot drag it. */
 export function useMoveActions(
@@ -10,12 +10,13 @@ export function useMoveActions(
 ): SheetAction[] {
   const { t } = useTranslation();
   const actions: SheetAction[] = [];
-  if (index > 0)
+  if (index > 0) {
     actions.push({
       label: t('workout.moveUp'),
       icon: 'arrow-up',
       onPress: () => moveTo(index - 1),
     });
+  }
   if (index < itemCount - 1) {
     actions.push({
       label: t('workout.moveDown'),
