@@ -1,4 +1,5 @@
 import type {
+  ListenerEffectAPI,
   ThunkAction,
   ThunkDispatch,
   TypedStartListening,
@@ -11,4 +12,5 @@ import type { RootState } from './rootReducer';
 export type { RootState };
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type AppListenerApi = ListenerEffectAPI<RootState, AppDispatch, Services>;
 export type AppStartListening = TypedStartListening<RootState, AppDispatch, Services>;

@@ -1,17 +1,14 @@
-import type { ListenerEffectAPI } from '@reduxjs/toolkit';
-
-import type { Services } from '../../services/types';
 import { noticeDismissed } from '../notices/noticesSlice';
 import { selectUserId } from '../session/selectors';
 import { attemptWrite } from '../storageStatus/thunks';
-import type { AppDispatch, AppStartListening, RootState } from '../types';
+import type { AppListenerApi, AppStartListening } from '../types';
 import { AccountStorage } from './AccountStorage';
 
 const RETRY_DELAY_MS = 2_000;
 
 /** Repeats `write` until it succeeds, the listener is cancelled or the account changes. */
 async function writeUntilSaved(
-  { dispatch, getState, delay, extra }: ListenerEffectAPI<RootState, AppDispatch, Services>,
+  { dispatch, getState, delay, extra }: AppListenerApi,
   write: (accountStorage: AccountStorage) => Promise<void>,
 ): Promise<void> {
   const userId = selectUserId(getState());

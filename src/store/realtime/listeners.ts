@@ -1,17 +1,13 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import type { ListenerEffectAPI } from '@reduxjs/toolkit';
 
 import { api } from '../../api/api.generated';
 import { calculateBackoffMs } from '../../domain/backoff';
-import type { Services } from '../../services/types';
 import { selectSessionStatus, selectToken } from '../session/selectors';
 import { syncRequested } from '../sync/syncSlice';
-import type { AppDispatch, AppStartListening, RootState } from '../types';
+import type { AppListenerApi, AppStartListening, RootState } from '../types';
 import { applyServerMessage, parseServerMessage, SOCIAL_TAGS } from './messages';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
-
-type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, Services>;
 
 /** The system suspends sockets in the background without closing them, so the app does. */
 function selectShouldConnect(state: RootState): boolean {
@@ -20,7 +16,7 @@ function selectShouldConnect(state: RootState): boolean {
 }
 
 /** Opens one socket. Resolves when it closes, to whether the server had accepted the token. */
-async function runSocket({ dispatch, extra, getState, pause }: ListenerApi): Promise<boolean> {
+async function runSocket({ dispatch, extra, getState, pause }: AppListenerApi): Promise<boolean> {
   const url = `${extra.apiUrl.replace(/^http/, 'ws')}/ws`;
   let wasAuthenticated = false;
   let resolveCloseCode: (code: number) => void;
@@ -46,7 +42,7 @@ async function runSocket({ dispatch, extra, getState, pause }: ListenerApi): Pro
 }
 
 /** Reconnects with backoff until the listener is cancelled. */
-async function runSocketLoop(listenerApi: ListenerApi): Promise<void> {
+async function runSocketLoop(listenerApi: AppListenerApi): Promise<void> {
   let failureCount = 0;
   for (;;) {
     const wasAuthenticated = await runSocket(listenerApi);

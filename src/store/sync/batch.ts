@@ -1,3 +1,4 @@
+import { LIMITS } from '../../domain/limits.generated';
 import { listCachedRows } from '../cache/partitions';
 import type { PartitionsByEntity } from '../cache/partitions';
 import { isPending } from '../queue/entries';
@@ -6,7 +7,6 @@ import { getRowKey } from '../rows/entities';
 import type { Row } from '../rows/entities';
 import { toWireOperation } from './wireFormat';
 
-const MAX_OPERATION_COUNT = 200;
 /** The server's 4 MB limit, less room for the rest of the request. */
 const MAX_BYTE_COUNT = 3_900_000;
 
@@ -49,7 +49,7 @@ export function buildBatch(entries: QueueEntry[], partitions: PartitionsByEntity
     byteCount += new TextEncoder().encode(JSON.stringify(toWireOperation(operation))).length;
     if (byteCount > MAX_BYTE_COUNT && batch.length > 0) break;
     batch.push(operation);
-    if (batch.length === MAX_OPERATION_COUNT) break;
+    if (batch.length === LIMITS.syncOperationCount.max) break;
   }
   return batch;
 }

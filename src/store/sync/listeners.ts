@@ -1,15 +1,14 @@
 import { isAnyOf, TaskAbortError } from '@reduxjs/toolkit';
-import type { ListenerEffectAPI, UnknownAction } from '@reduxjs/toolkit';
+import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { baseApi } from '../../api/baseApi';
 import { calculateBackoffMs } from '../../domain/backoff';
-import type { Services } from '../../services/types';
 import { todayChanged } from '../clock/clockSlice';
 import { AccountStorage } from '../persistence/AccountStorage';
 import { queueUpdated } from '../queue/queueSlice';
 import { accountLoaded, sessionClosed } from '../session/actions';
 import { selectUserId } from '../session/selectors';
-import type { AppDispatch, AppStartListening, RootState } from '../types';
+import type { AppListenerApi, AppStartListening, RootState } from '../types';
 import { appActivityChanged, deviceConnectionChanged } from './connectionSlice';
 import { exchangeRows } from './exchangeRows';
 import { renewToken } from './renewToken';
@@ -20,9 +19,10 @@ import { uploadStats } from './uploadStats';
 /** How often an idle app in the foreground looks for other devices' changes. */
 const POLL_INTERVAL_MS = 60_000;
 
-type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, Services>;
-
-async function runSyncPass({ dispatch, pause, extra }: ListenerApi, userId: string): Promise<void> {
+async function runSyncPass(
+  { dispatch, pause, extra }: AppListenerApi,
+  userId: string,
+): Promise<void> {
   const context = { accountStorage: new AccountStorage(extra.storage, userId), pause };
   dispatch(syncStarted());
   try {
@@ -43,7 +43,7 @@ function getWaitMs({ sync, connection }: RootState): number | undefined {
 }
 
 /** Runs one pass at a time until the listener is cancelled. */
-async function runSyncLoop(listenerApi: ListenerApi, userId: string): Promise<void> {
+async function runSyncLoop(listenerApi: AppListenerApi, userId: string): Promise<void> {
   const { condition, getState } = listenerApi;
   for (;;) {
     await runSyncPass(listenerApi, userId);
