@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { PhotoView } from '../../../api/api.generated';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -10,6 +10,9 @@ import { ComparisonSide, type Side } from './ComparisonSide';
 import { ComparisonStats } from './ComparisonStats';
 import { PhotoTile } from './PhotoTile';
 
+/** Fits a date with its year on one line, at the default text size. */
+const TILE_WIDTH = 122;
+
 const CHOICE_TITLE_KEYS = {
   before: 'photos.compare.chooseBefore',
   after: 'photos.compare.chooseAfter',
@@ -18,6 +21,7 @@ const CHOICE_TITLE_KEYS = {
 /** `photos` are newest first. The oldest is compared with the newest until the user chooses. */
 export function PhotoComparison({ photos }: { photos: PhotoView[] }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [activeSide, setActiveSide] = useState<Side>('before');
   const [chosenIds, setChosenIds] = useState<Partial<Record<Side, string>>>({});
   const before = photos.find(({ id }) => id === chosenIds.before) ?? photos.at(-1);
@@ -56,7 +60,7 @@ export function PhotoComparison({ photos }: { photos: PhotoView[] }): ReactEleme
             photo={item}
             isSelected={item.id === photosBySide[activeSide].id}
             onPress={() => setChosenIds({ ...chosenIds, [activeSide]: item.id })}
-            style={styles.tile}
+            style={{ width: TILE_WIDTH * fontScale }}
           />
         )}
         showsHorizontalScrollIndicator={false}
@@ -71,5 +75,4 @@ const styles = StyleSheet.create({
   pair: { flexDirection: 'row', marginHorizontal: -spacing.xs },
   strip: { flexGrow: 0, marginHorizontal: -spacing.lg },
   stripContent: { paddingHorizontal: spacing.md },
-  tile: { width: 108 },
 });
