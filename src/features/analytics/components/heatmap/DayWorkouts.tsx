@@ -10,6 +10,7 @@ import { spacing } from '../../../../constants/theme';
 import { sliceWindow } from '../../../../domain/stats/windows';
 import type { LocalDate } from '../../../../domain/types';
 import { useFormatters } from '../../../../i18n/useFormatters';
+import { useLanguage } from '../../../../i18n/useLanguage';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectWorkouts } from '../../../../store/rows/selectors';
 import { WorkoutCard } from '../../../history';
@@ -25,6 +26,7 @@ interface DayWorkoutsProps {
 export function DayWorkouts({ date, trainingDates, onSelect }: DayWorkoutsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const { isRightToLeft } = useLanguage();
   const workouts = sliceWindow(useAppSelector(selectWorkouts), date, 1);
   const previousDate = trainingDates.filter((trainingDate) => trainingDate < date).at(-1);
   const nextDate = trainingDates.find((trainingDate) => trainingDate > date);
@@ -34,18 +36,20 @@ export function DayWorkouts({ date, trainingDates, onSelect }: DayWorkoutsProps)
         <AppText variant="bodyStrong" role="heading" aria-live="polite" style={styles.date}>
           {formatDate(date, 'weekdayDayMonth')}
         </AppText>
-        <IconButton
-          icon="chevron-left"
-          label={t('analytics.heatmap.previousDay')}
-          isDisabled={previousDate === undefined}
-          onPress={() => onSelect(previousDate ?? date)}
-        />
-        <IconButton
-          icon="chevron-right"
-          label={t('analytics.heatmap.nextDay')}
-          isDisabled={nextDate === undefined}
-          onPress={() => onSelect(nextDate ?? date)}
-        />
+        <View style={[styles.buttons, isRightToLeft && styles.leftToRight]}>
+          <IconButton
+            icon="chevron-left"
+            label={t('analytics.heatmap.previousDay')}
+            isDisabled={previousDate === undefined}
+            onPress={() => onSelect(previousDate ?? date)}
+          />
+          <IconButton
+            icon="chevron-right"
+            label={t('analytics.heatmap.nextDay')}
+            isDisabled={nextDate === undefined}
+            onPress={() => onSelect(nextDate ?? date)}
+          />
+        </View>
       </View>
       {workouts.map((workout) => (
         <WorkoutCard key={workout.id} workout={workout} />
@@ -61,5 +65,8 @@ export function DayWorkouts({ date, trainingDates, onSelect }: DayWorkoutsProps)
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  // The heatmap runs left to right in every language, so its arrows undo the layout's mirroring.
+  leftToRight: { transform: [{ scaleX: -1 }] },
   date: { flex: 1 },
 });
