@@ -95,9 +95,10 @@ test('partner setup', async ({ openApp }) => {
   await page.getByText(t('gymLocation.unknownCity', { query: 'Xqzzyville' })).waitFor();
   await capture(page, 'social-location-denied');
   await cityField.fill('springfield');
-  await page.getByText('Oregon, United States').waitFor();
+  const area = t('gymLocation.area', { region: 'Oregon', country: 'United States' });
+  await page.getByText(area).waitFor();
   await capture(page, 'social-city-results');
-  await page.getByText('Oregon, United States').click();
+  await page.getByText(area).click();
   await page.getByText(t('partners.setup.hiddenTitle')).waitFor();
   await capture(page, 'social-setup-hidden');
   await pressButton(page, t('partners.setup.start'));
