@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { calculateVolumeKg, countSets } from '../domain/sets';
 import type { WeightUnit, WorkoutSession } from '../domain/types';
+import { joinDetails } from './bidi';
 import { useFormatters } from './useFormatters';
 
 /** Returns a function that writes `1 h 12 min · 18 sets · 9,840 kg`, leaving out what is zero. */
@@ -16,6 +17,6 @@ export function useWorkoutSummaryText(unit: WeightUnit): (workout: WorkoutSessio
       t('common.setCount', { count: countSets(workout) }),
       volumeKg > 0 && formatVolume(volumeKg, unit),
     ];
-    return parts.filter(Boolean).join(' · ');
+    return joinDetails(parts);
   };
 }

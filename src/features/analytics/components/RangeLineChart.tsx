@@ -5,6 +5,7 @@ import { getLineValue } from '../../../components/charts/geometry/lineLayout';
 import { LineChart } from '../../../components/charts/LineChart';
 import type { ChartPoint, ReferenceLine } from '../../../components/charts/types';
 import { fromDayNumber } from '../../../domain/dates';
+import { joinDetails } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useServices } from '../../../services/ServicesContext';
 import type { NamedSeries } from '../chartSeries';
@@ -70,7 +71,7 @@ export function RangeLineChart<Point extends ChartPoint>({
         })}
         onSelectionChange={haptics.playSelection}
       />
-      {captions.length > 0 && <Caption text={captions.join(' · ')} />}
+      {captions.length > 0 && <Caption text={joinDetails(captions)} />}
     </RangeFrame>
   );
 }

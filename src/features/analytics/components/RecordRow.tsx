@@ -4,6 +4,7 @@ import { Figure } from '../../../components/common/Figure';
 import { ListRow } from '../../../components/common/ListRow';
 import { colors } from '../../../constants/theme';
 import type { WorkoutRecord } from '../../../domain/records/workoutRecords';
+import { joinDetails } from '../../../i18n/bidi';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useStatFormatters } from '../hooks/useStatFormatters';
 
@@ -24,7 +25,7 @@ export function RecordRow({ record, title, onPress }: RecordRowProps): ReactElem
   return (
     <ListRow
       title={title}
-      subtitle={`${formatSet(record.set)} · ${formatDay(record.date)}`}
+      subtitle={joinDetails([formatSet(record.set), formatDay(record.date)])}
       {...(isNarrow ? {} : RECORD_APPEARANCES[record.kind])}
       trailing={
         record.kind === 'personal' &&

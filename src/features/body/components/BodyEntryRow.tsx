@@ -9,6 +9,7 @@ import { ListRow } from '../../../components/common/ListRow';
 import { colors } from '../../../constants/theme';
 import type { BodyEntry, WeightUnit } from '../../../domain/types';
 import { convertFromKg } from '../../../domain/units';
+import { joinDetails } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/useFormatters';
 
 interface BodyEntryRowProps {
@@ -34,7 +35,7 @@ export function BodyEntryRow({
     <ListCard>
       <ListRow
         title={formatDate(entry.date)}
-        subtitle={details.join(' · ')}
+        subtitle={joinDetails(details)}
         trailing={
           <View style={styles.figures}>
             <Figure

@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { ListRow } from '../../../components/common/ListRow';
 import { ListSection } from '../../../components/common/ListSection';
 import type { SheetAction } from '../../../components/common/overlays/ActionSheet';
+import { joinDetails } from '../../../i18n/bidi';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUserId } from '../../../store/session/selectors';
 import { useLifterName } from '../../feed';
@@ -25,7 +26,7 @@ export function MemberList({ crew }: { crew: CrewDetail }): ReactElement {
     );
     const statusText = member.isTrainingNow ? t('crews.members.trainingNow') : weekText;
     return member.userId === crew.ownerId
-      ? `${t('crews.members.owner')} · ${statusText}`
+      ? joinDetails([t('crews.members.owner'), statusText])
       : statusText;
   }
 

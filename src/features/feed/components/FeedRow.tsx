@@ -6,6 +6,7 @@ import type { FeedWorkout } from '../../../api/api.generated';
 import { Avatar } from '../../../components/common/Avatar';
 import { ListCard } from '../../../components/common/ListCard';
 import { ListRow } from '../../../components/common/ListRow';
+import { joinDetails } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { selectToday } from '../../../store/clock/clockSlice';
 import { useAppSelector } from '../../../store/hooks';
@@ -35,7 +36,7 @@ export function FeedRow({ workout, isAuthorShown }: FeedRowProps): ReactElement 
       <ListRow
         leading={isAuthorShown && <Avatar name={workout.author.displayName} />}
         title={isAuthorShown ? getLifterName(workout.author) : workoutName}
-        subtitle={(isAuthorShown ? [workoutName, ...details] : details).join(' · ')}
+        subtitle={joinDetails(isAuthorShown ? [workoutName, ...details] : details)}
         onPress={() => navigation.navigate('SharedWorkout', { workoutId: workout.id })}
         action={<HeartButton workout={workout} />}
         testID="feed-row"

@@ -9,6 +9,7 @@ import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
 import { colors, spacing } from '../../../constants/theme';
 import { toLocalDate } from '../../../domain/dates';
+import { joinDetails } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { selectToday } from '../../../store/clock/clockSlice';
 import { useAppSelector } from '../../../store/hooks';
@@ -41,7 +42,7 @@ export function FormCheckRow({ formCheck }: { formCheck: FormCheckView }): React
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{getExerciseName(formCheck.exerciseId)}</AppText>
         <AppText variant="caption" color={colors.textSecondary} style={styles.details}>
-          {details.join(' · ')}
+          {joinDetails(details)}
         </AppText>
         {result ? <ResultBadge result={result} /> : <JobBadge jobState={formCheck.job} />}
       </View>

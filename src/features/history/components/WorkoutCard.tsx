@@ -8,6 +8,7 @@ import { Badge } from '../../../components/common/Badge';
 import { Card } from '../../../components/common/Card';
 import { colors, radii, spacing } from '../../../constants/theme';
 import type { WorkoutSession } from '../../../domain/types';
+import { joinDetails } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useWorkoutSummaryText } from '../../../i18n/useWorkoutSummaryText';
 import { useAppSelector } from '../../../store/hooks';
@@ -59,7 +60,7 @@ export function WorkoutCard({ workout }: { workout: WorkoutSession }): ReactElem
         </View>
         <AppText variant="caption">{getSummaryText(workout)}</AppText>
         <AppText variant="caption" color={colors.textSecondary} numberOfLines={1}>
-          {workout.exercises.map(({ exerciseId }) => getExerciseName(exerciseId)).join(' · ')}
+          {joinDetails(workout.exercises.map(({ exerciseId }) => getExerciseName(exerciseId)))}
         </AppText>
       </View>
     </Card>

@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/common/ListRow';
 import { colors } from '../../../constants/theme';
 import type { ImportPlan } from '../../../domain/import/planImport';
 import type { ParsedFile } from '../../../domain/import/types';
+import { joinDetails } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { FORMAT_NAMES } from '../formatNames';
 import { useImportDraft } from '../hooks/useImportDraft';
@@ -104,7 +105,7 @@ export function PreviewStep({
   return (
     <StepScreen onBack={onBack} footer={matchedCount < items.length ? reviewButton : importButton}>
       <ImportSummary
-        overline={`${formatName} · ${file.name}`}
+        overline={joinDetails([formatName, file.name])}
         workouts={workouts}
         setCount={items.reduce((total, { setCount }) => total + setCount, 0)}
       />

@@ -7,6 +7,7 @@ import { Chip } from '../../../components/common/Chip';
 import { ListRow } from '../../../components/common/ListRow';
 import { colors, spacing } from '../../../constants/theme';
 import type { ExerciseChoice } from '../../../domain/import/types';
+import { joinDetails } from '../../../i18n/bidi';
 import { useExerciseName } from '../../exercises';
 import type { ReviewItem } from '../hooks/useImportDraft';
 
@@ -33,7 +34,7 @@ export function ReviewCard({ item, onPress, onChoose }: ReviewCardProps): ReactE
         icon={isCustom ? 'plus' : 'check'}
         iconColor={isCustom ? colors.violet : colors.green}
         title={source.name}
-        subtitle={target === source.name ? setCountText : `${target} · ${setCountText}`}
+        subtitle={target === source.name ? setCountText : joinDetails([target, setCountText])}
         onPress={onPress}
       />
       {isCustom && suggestedExerciseId !== null && (

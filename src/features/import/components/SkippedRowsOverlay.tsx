@@ -11,6 +11,7 @@ import { StackHeader } from '../../../components/common/StackHeader';
 import { spacing } from '../../../constants/theme';
 import type { SkippedRow } from '../../../domain/import/types';
 import { LIMITS } from '../../../domain/limits.generated';
+import { isolateText } from '../../../i18n/bidi';
 
 const REASON_PARAMS = {
   maxReps: LIMITS.reps.max,
@@ -42,7 +43,7 @@ export function SkippedRowsOverlay({
           keyExtractor={({ lineNumber }) => String(lineNumber)}
           renderItem={({ item }) => (
             <ListRow
-              title={item.value}
+              title={isolateText(item.value)}
               subtitle={t(`import.skipped.reasons.${item.reason}`, REASON_PARAMS)}
               value={t('import.skipped.line', { line: item.lineNumber })}
             />

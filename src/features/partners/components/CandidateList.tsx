@@ -8,6 +8,7 @@ import { Card } from '../../../components/common/Card';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { LIMITS } from '../../../domain/limits.generated';
+import { joinDetails } from '../../../i18n/bidi';
 import { PagedList } from '../../remoteData';
 import { LinkOverview } from './LinkOverview';
 import { PartnerCard } from './PartnerCard';
@@ -29,7 +30,7 @@ export function CandidateList({ gymLocation }: { gymLocation: GymLocation }): Re
           <LinkOverview />
           <SectionHeader
             title={t('partners.nearby')}
-            detail={gymLocation.cityName ? `${gymLocation.cityName} · ${radiusText}` : radiusText}
+            detail={joinDetails([gymLocation.cityName, radiusText])}
             onPressDetail={() => navigation.navigate('GymLocation')}
           />
         </>

@@ -9,6 +9,7 @@ import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { IconCircle } from '../../../components/common/IconCircle';
 import { colors, spacing } from '../../../constants/theme';
+import { isolateText } from '../../../i18n/bidi';
 
 /** An accepted partner's contact line, with a prompt for the user's own if that is missing. */
 export function ContactCard({ contactLine }: { contactLine: string | null }): ReactElement {
@@ -24,7 +25,7 @@ export function ContactCard({ contactLine }: { contactLine: string | null }): Re
             {t('partners.contact.linked')}
           </AppText>
           <AppText variant={contactLine ? 'bodyStrong' : 'body'} selectable>
-            {contactLine || t('partners.contact.missing')}
+            {contactLine ? isolateText(contactLine) : t('partners.contact.missing')}
           </AppText>
         </View>
       </View>

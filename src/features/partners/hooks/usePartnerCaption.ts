@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Distance, PartnerSummary } from '../../../api/api.generated';
+import { joinDetails } from '../../../i18n/bidi';
 
 /** Returns a function that describes a lifter in one line: `lead`, or their tier, then the distance. */
 export function usePartnerCaption(): (partner: PartnerSummary, lead?: string) => string {
@@ -13,5 +14,5 @@ export function usePartnerCaption(): (partner: PartnerSummary, lead?: string) =>
   }
 
   return ({ tier, distance }, lead = tier ? t(`terms.tier.${tier}`) : t('partners.noTier')) =>
-    distance ? `${lead} · ${formatDistance(distance)}` : lead;
+    distance ? joinDetails([lead, formatDistance(distance)]) : lead;
 }

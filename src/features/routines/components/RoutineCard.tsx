@@ -12,6 +12,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { colors, controlSizes, spacing } from '../../../constants/theme';
 import { countRoutineSets } from '../../../domain/routines';
 import type { Routine } from '../../../domain/types';
+import { joinDetails } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { selectToday } from '../../../store/clock/clockSlice';
 import { useAppSelector } from '../../../store/hooks';
@@ -53,7 +54,7 @@ export function RoutineCard({ routine, onOpenMenu }: RoutineCardProps): ReactEle
             {isNext && <Badge label={t('routines.upNext')} color={colors.violet} />}
           </View>
           <AppText variant="detail" color={colors.textSecondary} numberOfLines={2}>
-            {routine.exercises.map(({ exerciseId }) => getExerciseName(exerciseId)).join(' · ')}
+            {joinDetails(routine.exercises.map(({ exerciseId }) => getExerciseName(exerciseId)))}
           </AppText>
         </Touchable>
         <IconButton

@@ -11,6 +11,7 @@ import { Stepper } from '../../../components/common/Stepper';
 import { Touchable } from '../../../components/common/Touchable';
 import { colors, controlSizes, radii, spacing } from '../../../constants/theme';
 import { LIMITS } from '../../../domain/limits.generated';
+import { isolateText } from '../../../i18n/bidi';
 import { useExerciseName } from '../../exercises';
 import { useReorderHandle } from '../../workout';
 import type { EditedExercise } from '../hooks/useRoutineForm';
@@ -39,7 +40,7 @@ export function RoutineExerciseCard({
             <AppText variant="bodyStrong">{name}</AppText>
             {exercise.notes !== '' && (
               <AppText variant="caption" color={colors.textSecondary} numberOfLines={2}>
-                {exercise.notes}
+                {isolateText(exercise.notes)}
               </AppText>
             )}
             {exercise.supersetGroup !== null && (

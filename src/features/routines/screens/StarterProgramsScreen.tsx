@@ -12,6 +12,7 @@ import { StackHeader } from '../../../components/common/StackHeader';
 import { colors } from '../../../constants/theme';
 import { getStarterExercises, STARTER_PROGRAMS } from '../../../domain/starterPrograms';
 import type { StarterProgram } from '../../../domain/starterPrograms';
+import { joinDetails } from '../../../i18n/bidi';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppDispatch } from '../../../store/hooks';
 import { addRoutines } from '../../../store/routines/thunks';
@@ -52,9 +53,9 @@ export function StarterProgramsScreen({
             <View key={id}>
               <AppText variant="detailStrong">{t(`routines.starter.routines.${id}`)}</AppText>
               <AppText variant="caption" color={colors.textSecondary}>
-                {getStarterExercises(id)
-                  .map(({ exerciseId }) => getExerciseName(exerciseId))
-                  .join(' · ')}
+                {joinDetails(
+                  getStarterExercises(id).map(({ exerciseId }) => getExerciseName(exerciseId)),
+                )}
               </AppText>
             </View>
           ))}

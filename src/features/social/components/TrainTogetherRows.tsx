@@ -7,6 +7,7 @@ import { type CrewSummary, useListPartnerLinksQuery } from '../../../api/api.gen
 import { Avatar } from '../../../components/common/Avatar';
 import { ListRow } from '../../../components/common/ListRow';
 import { colors } from '../../../constants/theme';
+import { joinDetails } from '../../../i18n/bidi';
 import { TrainingNowBadge, useCrewTexts } from '../../crews';
 import { CompatibilityRing, useBestMatch } from '../../partners';
 
@@ -31,7 +32,7 @@ export function TrainTogetherRows({ crews }: { crews: readonly CrewSummary[] }):
         <ListRow
           icon="fire"
           iconColor={colors.orange}
-          title={`${leadingCrew.name} · ${describeStreak(leadingCrew)}`}
+          title={joinDetails([leadingCrew.name, describeStreak(leadingCrew)])}
           subtitle={describeWeek(leadingCrew)}
           onPress={() => navigation.navigate('Crew', { crewId: leadingCrew.id })}
         />

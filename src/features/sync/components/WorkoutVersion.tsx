@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { colors, radii, spacing } from '../../../constants/theme';
 import type { WorkoutSession } from '../../../domain/types';
+import { joinDetails } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useSetText } from '../../../i18n/useSetText';
 import { useWorkoutSummaryText } from '../../../i18n/useWorkoutSummaryText';
@@ -33,7 +34,7 @@ export function WorkoutVersion({ label, workout }: WorkoutVersionProps): ReactEl
       </AppText>
       <View>
         <AppText variant="detailStrong">
-          {[workout.name || t('terms.untitledWorkout'), formatDate(workout.date)].join(' · ')}
+          {joinDetails([workout.name || t('terms.untitledWorkout'), formatDate(workout.date)])}
         </AppText>
         <AppText variant="caption" color={colors.textSecondary}>
           {[getSummaryText(workout), workout.notes].join('\n').trim()}
@@ -43,7 +44,7 @@ export function WorkoutVersion({ label, workout }: WorkoutVersionProps): ReactEl
         <View key={index}>
           <AppText variant="caption">{getExerciseName(exerciseId)}</AppText>
           <AppText variant="caption" color={colors.textSecondary}>
-            {[sets.map(getSetText).join(' · '), notes].join('\n').trim()}
+            {[joinDetails(sets.map(getSetText)), notes].join('\n').trim()}
           </AppText>
         </View>
       ))}

@@ -5,6 +5,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
 import { colors, spacing } from '../../../constants/theme';
+import { isolateText } from '../../../i18n/bidi';
 
 const PREVIEW_LINE_COUNT = 4;
 
@@ -19,7 +20,7 @@ export function NoteCard({ notes, onPress }: NoteCardProps): ReactElement {
     <Card onPress={onPress} style={styles.card}>
       <Icon name="note-text-outline" size={20} color={colors.textSecondary} />
       <AppText variant="detail" numberOfLines={onPress && PREVIEW_LINE_COUNT} style={styles.text}>
-        {notes}
+        {isolateText(notes)}
       </AppText>
     </Card>
   );

@@ -5,6 +5,7 @@ import { Badge } from '../../../../components/common/Badge';
 import { Card } from '../../../../components/common/Card';
 import type { BodyTrend } from '../../../../domain/stats/body';
 import { calculateCenteredMeans, type SeriesPoint } from '../../../../domain/stats/series';
+import { joinDetails } from '../../../../i18n/bidi';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import type { NamedSeries } from '../../chartSeries';
 import { useRangedSeries } from '../../hooks/useRangedSeries';
@@ -65,7 +66,7 @@ export function BodyMeasureCard({
   return (
     <Card testID={`${chartProps.testID}-card`}>
       <Headline
-        label={lastPoint ? `${name} · ${formatDay(lastPoint.date)}` : name}
+        label={lastPoint ? joinDetails([name, formatDay(lastPoint.date)]) : name}
         value={lastPoint ? formatFixed(lastPoint.value * displayFactor) : null}
         unit={chartProps.unitLabel}
       >

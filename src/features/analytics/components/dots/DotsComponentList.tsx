@@ -6,6 +6,7 @@ import { ListCard } from '../../../../components/common/ListCard';
 import { ListRow } from '../../../../components/common/ListRow';
 import { colors } from '../../../../constants/theme';
 import { DOTS_LIFTS } from '../../../../domain/stats/dotsHistory';
+import { joinDetails } from '../../../../i18n/bidi';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectDotsComponents } from '../../../../store/stats/dotsSelectors';
@@ -33,7 +34,7 @@ export function DotsComponentList(): ReactElement {
             key={lift}
             {...PRESENT_ICON}
             title={title}
-            subtitle={`${formatSet(point.set)} · ${formatDay(point.date)}`}
+            subtitle={joinDetails([formatSet(point.set), formatDay(point.date)])}
             onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: point.exerciseId })}
           />
         ) : (
@@ -50,7 +51,10 @@ export function DotsComponentList(): ReactElement {
         <ListRow
           {...PRESENT_ICON}
           title={t('body.bodyweight')}
-          subtitle={`${formatWeight(bodyEntry.weightKg, unit)} · ${formatDay(bodyEntry.date)}`}
+          subtitle={joinDetails([
+            formatWeight(bodyEntry.weightKg, unit),
+            formatDay(bodyEntry.date),
+          ])}
           onPress={() => navigation.navigate('BodyLog')}
         />
       ) : (

@@ -11,6 +11,7 @@ import type { WorkoutRecord } from '../../../../domain/records/workoutRecords';
 import { calculateE1rmKg } from '../../../../domain/sets';
 import type { ExerciseSession } from '../../../../domain/stats/exerciseHistory';
 import type { SetEntry } from '../../../../domain/types';
+import { joinDetails } from '../../../../i18n/bidi';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { useStatFormatters } from '../../hooks/useStatFormatters';
 import { Caption } from '../Caption';
@@ -36,13 +37,11 @@ export function SessionCard({
   function describeSet(set: SetEntry): string {
     if (set.isWarmup) return t('analytics.set.warmup');
     const e1rmKg = calculateE1rmKg(set);
-    return [
+    return joinDetails([
       set.rpe !== null && t('analytics.set.rpe', { rpe: formatNumber(set.rpe) }),
       e1rmKg !== null &&
         t('analytics.set.e1rm', { weight: `${formatFigure(e1rmKg)} ${unitLabel}` }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
   }
 
   return (

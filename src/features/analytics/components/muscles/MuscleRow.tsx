@@ -6,6 +6,7 @@ import { AppText } from '../../../../components/common/AppText';
 import { Figure } from '../../../../components/common/Figure';
 import { colors, spacing } from '../../../../constants/theme';
 import { calculateConfidenceGap, type MuscleScore } from '../../../../domain/stats/muscles';
+import { joinDetails } from '../../../../i18n/bidi';
 import { useStatFormatters } from '../../hooks/useStatFormatters';
 import { Caption } from '../Caption';
 import { ConfidenceMeter } from './ConfidenceMeter';
@@ -20,12 +21,10 @@ export function MuscleRow({ score }: { score: MuscleScore }): ReactElement {
     exerciseCount,
     setCount,
   }: Pick<MuscleScore, 'exerciseCount' | 'setCount'>): string {
-    return [
+    return joinDetails([
       exerciseCount > 0 && t('common.exerciseCount', { count: exerciseCount }),
       setCount > 0 && t('common.setCount', { count: setCount }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
   }
 
   function describeConfidence(): string {

@@ -7,6 +7,7 @@ import { AppText } from '../../../../components/common/AppText';
 import { Touchable } from '../../../../components/common/Touchable';
 import { colors, controlSizes, radii, spacing } from '../../../../constants/theme';
 import { POWER_GROUP_BY_LIFT, type LiftPower } from '../../../../domain/stats/power';
+import { joinDetails } from '../../../../i18n/bidi';
 import { POWER_COLORS } from '../../chartSeries';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useStatFormatters } from '../../hooks/useStatFormatters';
@@ -60,7 +61,7 @@ export function LiftRow({ power, isSelected, onPress }: LiftRowProps): ReactElem
       </View>
       {notes.length > 0 && (
         <AppText variant="micro" color={colors.textSecondary} style={trend && styles.badgeNotes}>
-          {notes.join(' · ')}
+          {joinDetails(notes)}
         </AppText>
       )}
     </Touchable>

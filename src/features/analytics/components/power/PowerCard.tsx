@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../../components/common/Card';
 import { POWER_GROUP_BY_LIFT, type LiftPower } from '../../../../domain/stats/power';
+import { joinDetails } from '../../../../i18n/bidi';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectGroupPower } from '../../../../store/stats/powerSelectors';
 import { useExerciseName } from '../../../exercises';
@@ -66,7 +67,7 @@ export function PowerCard({ selectedPower, onShowAll }: PowerCardProps): ReactEl
         unitLabel={unitLabel}
         formatValue={formatChartWeight}
         describePoint={({ source }) =>
-          `${getExerciseName(source.exerciseId)} · ${formatSet(source.set)}`
+          joinDetails([getExerciseName(source.exerciseId), formatSet(source.set)])
         }
         placeholder={
           <WorkoutsPlaceholder

@@ -10,6 +10,7 @@ import { getSetNumber } from '../../../../domain/draft/setValues';
 import type { WorkoutRecord } from '../../../../domain/records/workoutRecords';
 import { calculateE1rmKg } from '../../../../domain/sets';
 import type { WorkoutExercise } from '../../../../domain/types';
+import { isolateText } from '../../../../i18n/bidi';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectUnits } from '../../../../store/rows/selectors';
@@ -53,7 +54,7 @@ export function RecapExerciseCard({
         <SectionHeader title={getExerciseName(exercise.exerciseId)} detail={describeExercise()} />
         {notes ? (
           <AppText variant="detail" color={colors.textSecondary}>
-            {notes}
+            {isolateText(notes)}
           </AppText>
         ) : null}
       </View>
