@@ -1,12 +1,12 @@
-import { addDays } from 'date-fns/addDays';
-import { isAfter } from 'date-fns/isAfter';
 import { lightFormat } from 'date-fns/lightFormat';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { LocalDate } from './types';
 
+export const MS_PER_SECOND = 1000;
+export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+const MS_PER_DAY = 24 * MS_PER_HOUR;
 export const DAYS_PER_WEEK = 7;
-const MS_PER_DAY = 86_400_000;
 /** Day 0, 1970-01-01, was a Thursday: three days after the start of its ISO week. */
 const EPOCH_WEEKDAY_INDEX = 3;
 
@@ -21,12 +21,12 @@ export function parseLocalDate(date: LocalDate): Date {
 }
 
 export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(parseLocalDate(date), dayCount));
+  return fromDayNumber(toDayNumber(date) + dayCount);
 }
 
 /** Returns the Monday of the ISO week that contains `date`. */
 export function getWeekStart(date: LocalDate): LocalDate {
-  return toLocalDate(startOfISOWeek(parseLocalDate(date)));
+  return fromWeekIndex(toWeekIndex(date));
 }
 
 /** Returns the first date of the `dayCount`-day window that ends on `lastDate`. */
@@ -35,10 +35,10 @@ export function getWindowStart(lastDate: LocalDate, dayCount: number): LocalDate
 }
 
 export function isFutureDate(date: LocalDate, today: LocalDate): boolean {
-  return isAfter(parseLocalDate(date), parseLocalDate(today));
+  return date > today;
 }
 
-/** Returns the days since 1970-01-01. Use it in loops over a history, where date-fns is too slow. */
+/** Returns the days since 1970-01-01, whatever the device's time zone. */
 export function toDayNumber(date: LocalDate): number {
   return Date.parse(date) / MS_PER_DAY;
 }

@@ -1,4 +1,5 @@
-const MS_PER_SECOND = 1000;
+import { MS_PER_SECOND } from './dates';
+
 export const REST_ADJUSTMENT_SECONDS = 15;
 
 /** Holds timestamps only, so that the timer stays correct while the process is suspended. */

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, fromDayNumber, fromWeekIndex, toDayNumber, toWeekIndex } from './dates';
+import { addDaysToDate, DAYS_PER_WEEK, fromWeekIndex, getWeekStart, toWeekIndex } from './dates';
 import { countRowsThrough, sliceWindow } from './stats/windows';
 import type { LocalDate, Profile, WeeklyTarget } from './types';
 
@@ -36,7 +36,7 @@ export function getTargetDayCount(targets: readonly WeeklyTarget[], weekStart: L
 export function applyWeeklyTarget(profile: Profile, today: LocalDate): Profile {
   const dayCount =
     profile.mode === 'consistency' ? CONSISTENCY_WEEKLY_DAY_COUNT : profile.preferredWeeklyDayCount;
-  const weekStart = fromWeekIndex(toWeekIndex(today));
+  const weekStart = getWeekStart(today);
   const pastTargets = profile.weeklyTargets.filter((target) => target.weekStart < weekStart);
   const isUnchanged = pastTargets[pastTargets.length - 1]?.dayCount === dayCount;
   const weeklyTargets = isUnchanged ? pastTargets : [...pastTargets, { weekStart, dayCount }];
@@ -75,10 +75,10 @@ export function calculateWeekProgress(
   targets: readonly WeeklyTarget[],
   today: LocalDate,
 ): WeekProgress {
-  const weekStart = fromWeekIndex(toWeekIndex(today));
+  const weekStart = getWeekStart(today);
   const trainedDates = new Set(sliceWindow(workouts, today, DAYS_PER_WEEK).map(({ date }) => date));
   const days = Array.from({ length: DAYS_PER_WEEK }, (_, index) => {
-    const date = fromDayNumber(toDayNumber(weekStart) + index);
+    const date = addDaysToDate(weekStart, index);
     return { date, isTrained: trainedDates.has(date) };
   });
   const trainedDayCount = days.filter((day) => day.isTrained).length;

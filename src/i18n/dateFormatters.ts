@@ -2,7 +2,7 @@ import type { Locale } from 'date-fns';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { TFunction } from 'i18next';
 
-import { DAYS_PER_WEEK, toDayNumber } from '../domain/dates';
+import { DAYS_PER_WEEK, MS_PER_MINUTE, MS_PER_SECOND, toDayNumber } from '../domain/dates';
 import type { LocalDate } from '../domain/types';
 
 const DATE_STYLES = {
@@ -76,12 +76,12 @@ export function createDateFormatters(
   }
 
   function formatTimeAgo(instantMs: number, nowMs = Date.now()): string {
-    if (nowMs - instantMs < 60_000) return t('common.justNow');
+    if (nowMs - instantMs < MS_PER_MINUTE) return t('common.justNow');
     return formatDistanceStrict(instantMs, nowMs, { addSuffix: true, locale: dateLocale });
   }
 
   function formatDuration(durationMs: number): string {
-    const seconds = Math.round(durationMs / 1000);
+    const seconds = Math.round(durationMs / MS_PER_SECOND);
     if (seconds < 60) return t('common.duration.seconds', { seconds });
     const totalMinutes = Math.round(seconds / 60);
     const hours = Math.floor(totalMinutes / 60);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MS_PER_HOUR } from '../../src/domain/dates';
 import type {
   BodyEntry,
   Exercise,
@@ -10,7 +11,6 @@ import type {
   WorkoutSession,
 } from '../../src/domain/types';
 
-const HOUR_MS = 3_600_000;
 /** Keeps the ids of test processes that share a database apart. */
 const ID_PREFIX = randomUUID().slice(0, -12);
 let nextIdNumber = 1;
@@ -48,7 +48,7 @@ export function buildWorkout(
     name: '',
     date,
     startedAtMs,
-    endedAtMs: startedAtMs + HOUR_MS,
+    endedAtMs: startedAtMs + MS_PER_HOUR,
     notes: '',
     routineId: null,
     plan: null,

@@ -1,13 +1,14 @@
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import fc from 'fast-check';
 
 import {
   addDaysToDate,
   fromDayNumber,
-  fromWeekIndex,
   getWeekStart,
   getWindowStart,
   isFutureDate,
-  toWeekIndex,
+  parseLocalDate,
+  toLocalDate,
 } from '../dates';
 
 test('a Sunday belongs to the week that began six days before', () => {
@@ -33,10 +34,10 @@ test.each([
   expect(isFutureDate(date, '2027-01-10')).toBe(expected);
 });
 
-test('week indexes agree with the ISO weeks of date-fns', () => {
+test('week starts agree with the ISO weeks of date-fns', () => {
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 30_000 }).map(fromDayNumber), (date) => {
-      expect(fromWeekIndex(toWeekIndex(date))).toBe(getWeekStart(date));
+      expect(getWeekStart(date)).toBe(toLocalDate(startOfISOWeek(parseLocalDate(date))));
     }),
     { seed: 1 },
   );

@@ -1,11 +1,11 @@
-import { addDaysToDate, parseLocalDate, toLocalDate } from '../dates';
+import { addDaysToDate, MS_PER_HOUR, parseLocalDate, toLocalDate } from '../dates';
 import type { Exercise, WorkoutSession } from '../types';
 import { createDraftSet } from './setValues';
 import type { WorkoutDraft } from './types';
 import { getSetValues } from './weights';
 
 const PAST_WORKOUT_START_HOUR = 18;
-const PAST_WORKOUT_DURATION_MS = 3_600_000;
+const PAST_WORKOUT_DURATION_MS = MS_PER_HOUR;
 
 export function createDraft(id: string, startedAtMs: number): WorkoutDraft {
   return {

@@ -1,3 +1,4 @@
+import { MS_PER_HOUR } from '../dates';
 import { calculateVolumeKg } from '../sets';
 import { normalizeSupersets } from '../supersets';
 import type { WorkoutExercise, WorkoutSession } from '../types';
@@ -5,7 +6,7 @@ import { findUnresolvedField, hasTypedValues, toSetEntry } from './setValues';
 import type { DraftExercise, DraftSet, WorkoutDraft } from './types';
 
 /** A workout that is finished later than this after its last set was probably left running. */
-const FORGOTTEN_WORKOUT_IDLE_MS = 3_600_000;
+const FORGOTTEN_WORKOUT_IDLE_MS = MS_PER_HOUR;
 
 export interface FinishOptions {
   endedAtMs: number;

@@ -1,8 +1,7 @@
-import { parseLocalDate } from '../dates';
+import { MS_PER_MINUTE, parseLocalDate } from '../dates';
 import type { LocalDate } from '../types';
 import type { WorkoutDraft } from './types';
 
-const MS_PER_MINUTE = 60_000;
 export const DURATION_MINUTES_RANGE = { min: 0, max: 1440 };
 
 function getDurationMs(draft: WorkoutDraft): number {

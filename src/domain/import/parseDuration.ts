@@ -1,3 +1,4 @@
+import { MS_PER_SECOND } from '../dates';
 import { toAsciiDigits } from '../numberInput';
 import { indexByName, toLookupKey } from './words';
 
@@ -26,5 +27,5 @@ function parseSeconds(text: string): number {
 /** Parses `1h 17m`, `31min`, `55s`, `1:17:00` or seconds. Returns 0 when the duration is unknown. */
 export function parseDurationMs(text: string): number {
   const seconds = parseSeconds(toAsciiDigits(text.trim()));
-  return seconds > MAX_DURATION_SECONDS ? 0 : seconds * 1000;
+  return seconds > MAX_DURATION_SECONDS ? 0 : seconds * MS_PER_SECOND;
 }

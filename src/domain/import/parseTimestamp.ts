@@ -2,7 +2,7 @@ import { isExists } from 'date-fns/isExists';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
-import { fromDayNumber, toDayNumber, toLocalDate } from '../dates';
+import { fromDayNumber, MS_PER_SECOND, toDayNumber, toLocalDate } from '../dates';
 import { toAsciiDigits } from '../numberInput';
 import type { LocalDate } from '../types';
 import { findMonthNumber } from './monthNames';
@@ -91,7 +91,7 @@ function toClockTime(time: RegExpExecArray, text: string): string {
 function convertSpreadsheetSerial(text: string): string {
   const serial = Number(text.replace(',', '.'));
   const date = fromDayNumber(SPREADSHEET_EPOCH_DAY + Math.floor(serial));
-  const timeOfDay = new Date(Math.round((serial % 1) * SECONDS_PER_DAY) * 1000);
+  const timeOfDay = new Date(Math.round((serial % 1) * SECONDS_PER_DAY) * MS_PER_SECOND);
   return Number.isInteger(serial) ? date : `${date} ${timeOfDay.toISOString().slice(11, 19)}`;
 }
 

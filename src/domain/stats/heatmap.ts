@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, fromDayNumber, fromWeekIndex, toDayNumber, toWeekIndex } from '../dates';
+import { DAYS_PER_WEEK, fromDayNumber, getWeekStart, toDayNumber } from '../dates';
 import { calculateVolumeKg } from '../sets';
 import type { LocalDate, WorkoutSession } from '../types';
 import { sliceWindow } from './windows';
@@ -41,7 +41,7 @@ function calculateLongestGap(days: readonly HeatmapDay[]): number {
 
 export function buildHeatmap(workouts: readonly WorkoutSession[], today: LocalDate): Heatmap {
   const firstDayNumber =
-    toDayNumber(fromWeekIndex(toWeekIndex(today))) - (HEATMAP_WEEK_COUNT - 1) * DAYS_PER_WEEK;
+    toDayNumber(getWeekStart(today)) - (HEATMAP_WEEK_COUNT - 1) * DAYS_PER_WEEK;
   const dayCount = toDayNumber(today) - firstDayNumber + 1;
   const volumeKgByDate = new Map<LocalDate, number>();
   for (const workout of sliceWindow(workouts, today, dayCount)) {

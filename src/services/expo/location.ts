@@ -6,10 +6,11 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
+import { MS_PER_MINUTE } from '../../domain/dates';
 import type { Coordinates, LocationService } from '../location';
 import { createPermission } from './permission';
 
-const MAX_POSITION_AGE_MS = 5 * 60_000;
+const MAX_POSITION_AGE_MS = 5 * MS_PER_MINUTE;
 const POSITION_TIMEOUT_MS = 15_000;
 
 async function readCoordinates(): Promise<Coordinates> {

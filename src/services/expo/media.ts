@@ -7,12 +7,11 @@ import {
   type ImagePickerOptions,
 } from 'expo-image-picker';
 
+import { MS_PER_SECOND } from '../../domain/dates';
 import type { MediaService, MediaSource } from '../media';
 import { deleteCachedFile } from './deleteCachedFile';
 import { createPermission } from './permission';
 import { resizePhoto } from './resizePhoto';
-
-const MS_PER_SECOND = 1000;
 
 async function pickAsset(
   source: MediaSource,

@@ -5,6 +5,7 @@ import {
   buildSuggestedSet,
 } from '../../../../test/builders/drafts';
 import { buildSet, buildWorkout } from '../../../../test/builders/rows';
+import { MS_PER_HOUR } from '../../dates';
 import { createDraftFromWorkout } from '../createDraft';
 import {
   countKeepableSets,
@@ -14,10 +15,8 @@ import {
 } from '../finish';
 import type { WorkoutDraft } from '../types';
 
-const HOUR_MS = 3_600_000;
-
 function saveDraft(draft: WorkoutDraft, keepsTypedSets = false) {
-  return toWorkoutSession(draft, { endedAtMs: draft.startedAtMs + HOUR_MS, keepsTypedSets });
+  return toWorkoutSession(draft, { endedAtMs: draft.startedAtMs + MS_PER_HOUR, keepsTypedSets });
 }
 
 describe('toWorkoutSession', () => {
@@ -79,10 +78,10 @@ describe('findForgottenEndMs', () => {
   const draft = buildDraft(undefined, { lastSetCompletedAtMs: 5000 });
 
   it('offers the time of the last set 14 hours later', () => {
-    expect(findForgottenEndMs(draft, 5000 + 14 * HOUR_MS)).toBe(5000);
+    expect(findForgottenEndMs(draft, 5000 + 14 * MS_PER_HOUR)).toBe(5000);
   });
 
   it('offers nothing after an ordinary cool-down', () => {
-    expect(findForgottenEndMs(draft, 5000 + HOUR_MS / 2)).toBeNull();
+    expect(findForgottenEndMs(draft, 5000 + MS_PER_HOUR / 2)).toBeNull();
   });
 });

@@ -8,6 +8,7 @@ import {
   useRetryJobMutation,
 } from '../../../api/api.generated';
 import { getErrorCode, isConnectionError } from '../../../api/errors';
+import { MS_PER_SECOND } from '../../../domain/dates';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsOnline } from '../../../store/sync/selectors';
 import { useHasTimedOut } from './useHasTimedOut';
@@ -26,7 +27,7 @@ export interface Job {
 function getPollingIntervalMs(job: JobState | undefined): number {
   if (job && job.status !== 'pending') return 0;
   const remainingSeconds = Math.ceil(job?.remainingSeconds ?? Infinity);
-  return Math.min(POLLING_INTERVAL_SECONDS, remainingSeconds) * 1000;
+  return Math.min(POLLING_INTERVAL_SECONDS, remainingSeconds) * MS_PER_SECOND;
 }
 
 /** Polls the job until it finishes, and then calls `onDone` if it succeeded. */

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '../../../components/common/AppText';
 import type { TextVariant } from '../../../constants/theme';
+import { MS_PER_SECOND } from '../../../domain/dates';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useNowMs } from '../hooks/useNowMs';
 
@@ -17,7 +18,7 @@ export function ElapsedClock({ startedAtMs, variant, color }: ElapsedClockProps)
   const nowMs = useNowMs(startedAtMs);
   return (
     <AppText role="timer" variant={variant} color={color} isTabular>
-      {formatClock((nowMs - startedAtMs) / 1000)}
+      {formatClock((nowMs - startedAtMs) / MS_PER_SECOND)}
     </AppText>
   );
 }

@@ -1,8 +1,7 @@
 import { useLayoutEffect, useState } from 'react';
 
+import { MS_PER_SECOND } from '../../../domain/dates';
 import { useIsAppActive } from './useIsAppActive';
-
-const MS_PER_SECOND = 1000;
 
 /** Returns the current time, and renders again on each whole second counted from `referenceMs`. */
 export function useNowMs(referenceMs: number): number {
