@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { buildCustomExercise } from '../../test/builders/rows';
 import { openSettings, pressButton } from '../../test/e2e/support/accountActions';
 import { createAccount, t, test } from '../../test/e2e/support/fixtures';
@@ -8,8 +6,8 @@ import { capture } from './capture';
 
 test('library', async ({ openApp }) => {
   const exercise = [
-    buildCustomExercise({ id: randomUUID() }),
-    buildCustomExercise({ id: randomUUID(), name: 'Sled Push', isArchived: true }),
+    buildCustomExercise(),
+    buildCustomExercise({ name: 'Sled Push', isArchived: true }),
   ];
   const { page } = await openApp(await createAccount({ exercise }));
   await openSettings(page, 'ExerciseLibrary');

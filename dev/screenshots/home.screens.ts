@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { MODES } from '../../src/domain/types';
 import { buildRecoveryCheckin } from '../../test/builders/recovery';
 import { buildRoutine, buildWorkout } from '../../test/builders/rows';
@@ -36,7 +34,7 @@ test('every mode', async ({ openApp }) => {
   const account = await createAccount({
     profile: { weeklyTargets: [{ weekStart: '2024-01-01', dayCount: 2 }] },
     ...buildTrainingHistory(180),
-    routine: [buildRoutine({ id: randomUUID() })],
+    routine: [buildRoutine()],
     meal: [buildRecentMeal(0, { kcal: 1840 })],
   });
   const checkins = Array.from({ length: 27 }, (_, index) =>
@@ -76,9 +74,7 @@ test('every mode', async ({ openApp }) => {
 
 for (const { state, today, trainedDays } of CONSISTENCY_STATES) {
   test(`consistency ${state}`, async ({ openApp }) => {
-    const workout = ['08', '10', '12', ...trainedDays].map((day) =>
-      buildWorkout(`2026-06-${day}`, undefined, { id: randomUUID() }),
-    );
+    const workout = ['08', '10', '12', ...trainedDays].map((day) => buildWorkout(`2026-06-${day}`));
     const account = await createAccount({ workout });
     const { page } = await openApp(account, { now: new Date(`2026-06-${today}T12:00:00`) });
     await page.getByTestId('home-screen').waitFor();

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { getStarterExercises } from '../../src/domain/starterPrograms';
 import { buildRoutine, buildSet, buildWorkout } from '../../test/builders/rows';
 import { pressButton } from '../../test/e2e/support/accountActions';
@@ -11,7 +9,6 @@ import { capture } from './capture';
 function buildSplit(): Parameters<typeof createAccount>[0] {
   const routines = (['push', 'pull', 'legs'] as const).map((id, position) =>
     buildRoutine({
-      id: randomUUID(),
       name: t(`routines.starter.routines.${id}`),
       position,
       exercises: getStarterExercises(id),
@@ -70,11 +67,7 @@ test('history', async ({ openApp }) => {
 });
 
 test('sync', async ({ openApp }) => {
-  const workout = buildWorkout(
-    '2026-06-10',
-    { bench_press: [buildSet(100, 5), buildSet(100, 4)] },
-    { id: randomUUID() },
-  );
+  const workout = buildWorkout('2026-06-10', { bench_press: [buildSet(100, 5), buildSet(100, 4)] });
   const account = await createAccount({ workout: [workout] });
   const device = await openApp(account);
   const { page } = device;

@@ -1,4 +1,5 @@
-import { addDaysToDate, toLocalDate } from '../../src/domain/dates';
+import { buildBodyEntry } from '../../test/builders/rows';
+import { getDateDaysAgo } from '../../test/e2e/support/analyticsActions';
 import { createAccount, expect, t, test } from '../../test/e2e/support/fixtures';
 import {
   generateMedia,
@@ -7,8 +8,6 @@ import {
   seedMedia,
 } from '../../test/e2e/support/media';
 import { capture } from './capture';
-
-const getPastDate = (ageDays: number): string => addDaysToDate(toLocalDate(Date.now()), -ageDays);
 
 test('first photo with the camera denied', async ({ openApp }) => {
   test.slow();
@@ -35,16 +34,13 @@ test('first photo with the camera denied', async ({ openApp }) => {
 test('photo timeline and comparison', async ({ openApp }) => {
   test.slow();
   const account = await createAccount({
-    bodyEntry: [84, 21, 14, 7, 0].map((ageDays) => ({
-      id: crypto.randomUUID(),
-      date: getPastDate(ageDays),
-      weightKg: 81.2 + ageDays * 0.055,
-      bodyFatPct: 16.4 + ageDays * 0.03,
-    })),
+    bodyEntry: [84, 21, 14, 7, 0].map((ageDays) =>
+      buildBodyEntry(getDateDaysAgo(ageDays), 81.2 + ageDays * 0.055, 16.4 + ageDays * 0.03),
+    ),
   });
   for (const ageDays of [84, 63, 42, 21]) {
     const name = ageDays > 50 ? 'photo_before.jpg' : 'photo_middle.jpg';
-    await seedMedia(account, name, { date: getPastDate(ageDays) });
+    await seedMedia(account, name, { date: getDateDaysAgo(ageDays) });
   }
   const photo = await generateMedia('photo_after.jpg');
   const device = await openApp(account);

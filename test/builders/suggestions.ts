@@ -1,7 +1,7 @@
 import type { SuggestionSources } from '../../src/domain/draft/suggestedEdits';
-import { CATALOG_EXERCISES } from '../../src/domain/exercises/catalog';
 import { createDefaultTrainingSettings } from '../../src/domain/trainingSettings';
 import type { WeightUnit, WorkoutSession } from '../../src/domain/types';
+import { CATALOG_BY_ID } from './statistics';
 
 /** Builds the sources of a lifter with the catalog's exercises and the default plates. */
 export function buildSuggestionSources(
@@ -10,7 +10,7 @@ export function buildSuggestionSources(
 ): SuggestionSources {
   return {
     workouts,
-    exercisesById: new Map(CATALOG_EXERCISES.map((exercise) => [exercise.id, exercise])),
+    exercisesById: CATALOG_BY_ID,
     unit,
     inventory: createDefaultTrainingSettings('user').plateInventories[unit],
   };

@@ -42,7 +42,7 @@ test('a changed password signs in after signing out', async ({ openApp }) => {
 
 test('deleting the account clears the phone and the server', async ({ openApp }) => {
   const account = await createAccount({
-    workout: [buildWorkout('2026-01-05', undefined, { id: randomUUID() })],
+    workout: [buildWorkout('2026-01-05')],
   });
   const { page } = await openApp(account);
   await expect.poll(() => listStorageKeys(page, account.userId)).not.toEqual([]);

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 
 import { buildCustomExercise, buildSet, buildWorkout } from '../builders/rows';
 import { fillField, openSettings, pressButton } from './support/accountActions';
@@ -30,7 +29,7 @@ test('an exercise created from a search joins the workout', async ({ openApp }) 
 });
 
 test('a custom exercise can be renamed', async ({ openApp }) => {
-  const account = await createAccount({ exercise: [buildCustomExercise({ id: randomUUID() })] });
+  const account = await createAccount({ exercise: [buildCustomExercise()] });
   const { page } = await openApp(account);
 
   await chooseAction(page, 'Zercher Carry', 'Edit');
@@ -41,7 +40,7 @@ test('a custom exercise can be renamed', async ({ openApp }) => {
 });
 
 test('a custom exercise can be archived', async ({ openApp }) => {
-  const account = await createAccount({ exercise: [buildCustomExercise({ id: randomUUID() })] });
+  const account = await createAccount({ exercise: [buildCustomExercise()] });
   const { page } = await openApp(account);
 
   await chooseAction(page, 'Zercher Carry', 'Archive');
@@ -50,12 +49,8 @@ test('a custom exercise can be archived', async ({ openApp }) => {
 });
 
 test('merging moves the history to the target exercise', async ({ openApp }) => {
-  const exercise = buildCustomExercise({ id: randomUUID(), name: 'Flat Bench' });
-  const workout = buildWorkout(
-    '2026-06-01',
-    { [exercise.id]: [buildSet(100, 5)] },
-    { id: randomUUID() },
-  );
+  const exercise = buildCustomExercise({ name: 'Flat Bench' });
+  const workout = buildWorkout('2026-06-01', { [exercise.id]: [buildSet(100, 5)] });
   const { page } = await openApp(await createAccount({ exercise: [exercise], workout: [workout] }));
 
   await chooseAction(page, 'Flat Bench', 'Merge');

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { buildRoutine, buildWorkout } from '../builders/rows';
 import { pressButton } from './support/accountActions';
 import { getDateDaysAgo } from './support/analyticsActions';
@@ -15,8 +13,8 @@ test('a new account is invited to log or import a workout', async ({ openApp }) 
 
 test('the suggested routine starts in one tap', async ({ openApp }) => {
   const account = await createAccount({
-    routine: [buildRoutine({ id: randomUUID(), name: 'Push day' })],
-    workout: [buildWorkout(getDateDaysAgo(3), undefined, { id: randomUUID() })],
+    routine: [buildRoutine({ name: 'Push day' })],
+    workout: [buildWorkout(getDateDaysAgo(3))],
   });
   const { page } = await openApp(account);
 

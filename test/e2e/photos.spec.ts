@@ -1,18 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
-import { addDaysToDate, toLocalDate } from '../../src/domain/dates';
+import { buildBodyEntry } from '../builders/rows';
+import { getDateDaysAgo } from './support/analyticsActions';
 import { createAccount, expect, t, test } from './support/fixtures';
 import { generateMedia, JOB_TIMEOUT_MS, openFromProfile, seedMedia } from './support/media';
 
 test('with the camera denied, a library photo gets notes and a Future You', async ({ openApp }) => {
   test.slow();
   const account = await createAccount({
-    bodyEntry: [80, 79.5, 79, 78.5].map((weightKg, index) => ({
-      id: randomUUID(),
-      date: addDaysToDate(toLocalDate(Date.now()), 7 * (index - 3)),
-      weightKg,
-      bodyFatPct: null,
-    })),
+    bodyEntry: [80, 79.5, 79, 78.5].map((weightKg, index) =>
+      buildBodyEntry(getDateDaysAgo(21 - 7 * index), weightKg),
+    ),
   });
   const photo = await generateMedia('photo_before.jpg');
   const device = await openApp(account, { permissions: { camera: 'denied' } });

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { englishKeys } from './localeFiles';
+import { englishKeys } from '../../../test/support/localeFiles';
 
 const REPOSITORY_ROOT = path.join(__dirname, '../../..');
 

@@ -1,14 +1,14 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { CATALOG_EXERCISES } from '../../domain/exercises/catalog';
 import {
   englishKeys,
   englishTexts,
   removePluralSuffix,
   type Texts,
   textsByLanguage,
-} from './localeFiles';
+} from '../../../test/support/localeFiles';
+import { CATALOG_EXERCISES } from '../../domain/exercises/catalog';
 
 const MAX_UNTRANSLATED_SHARE = 0.3;
 const EXERCISE_NAME_KEYS = CATALOG_EXERCISES.map(({ id }) => `exerciseNames.${id}`);

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { buildWorkout } from '../../builders/rows';
 import { pressButton } from '../support/accountActions';
 import { createAccount, expect, test } from '../support/fixtures';
@@ -25,7 +23,7 @@ test('acceptance check 11: 3 training days in each of 3 weeks give a streak of 3
   const days = ['01', '03', '05', '08', '10', '12', '15', '17', '19'];
   const account = await createAccount({
     profile: { mode: 'consistency' },
-    workout: days.map((day) => buildWorkout(`2026-06-${day}`, undefined, { id: randomUUID() })),
+    workout: days.map((day) => buildWorkout(`2026-06-${day}`)),
   });
 
   const { page } = await openApp(account, { now: new Date('2026-06-20T12:00:00') });

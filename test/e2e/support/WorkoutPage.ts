@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { CATALOG_EXERCISES } from '../../../src/domain/exercises/catalog';
+import { openLog } from './logActions';
 import { t } from './translate';
 
 /** Drives the logging screens. Rows are addressed by their index on the exercise screen. */
@@ -88,8 +89,7 @@ export class WorkoutPage {
   }
 
   async openHistory(): Promise<void> {
-    await this.page.getByTestId('tab-Log').click();
-    await this.page.getByRole('tab', { name: t('history.segments.history') }).click();
+    await openLog(this.page, 'history');
   }
 
   async openLatestWorkout(): Promise<void> {

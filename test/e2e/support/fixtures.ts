@@ -1,8 +1,9 @@
 import { test as base, expect } from '@playwright/test';
 
 import type { Profile } from '../../../src/domain/types';
+import type { Entity, RowsByEntity } from '../../../src/store/rows/entities';
 import { buildProfile } from '../../builders/rows';
-import { Account, type Entity, type RowsByEntity } from './Account';
+import { Account } from './Account';
 import { Device, type DeviceOptions } from './Device';
 import { IS_RIGHT_TO_LEFT, LANGUAGE } from './translate';
 

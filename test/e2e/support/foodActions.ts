@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 
 import type { BodyEntry, Meal } from '../../../src/domain/types';
 import { buildMeal } from '../../builders/food';
@@ -9,11 +8,11 @@ import { getDateDaysAgo } from './analyticsActions';
 import { t } from './fixtures';
 
 export function buildRecentMeal(ageDays: number, fields: Partial<Meal> = {}): Meal {
-  return buildMeal(getDateDaysAgo(ageDays), { id: randomUUID(), ...fields });
+  return buildMeal(getDateDaysAgo(ageDays), fields);
 }
 
 export function buildRecentWeighIn(ageDays: number, weightKg: number): BodyEntry {
-  return { ...buildBodyEntry(getDateDaysAgo(ageDays), weightKg), id: randomUUID() };
+  return buildBodyEntry(getDateDaysAgo(ageDays), weightKg);
 }
 
 /** Opens the food tracker from Home. */

@@ -1,4 +1,4 @@
-import { TRANSLATION_LOADERS } from '../localeLoaders';
+import { TRANSLATION_LOADERS } from '../../src/i18n/localeLoaders';
 
 export type Texts = Map<string, string>;
 
