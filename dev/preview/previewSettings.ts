@@ -16,6 +16,8 @@ export interface PreviewSettings {
   /** Null simulates a phone without a location fix. */
   coordinates: Coordinates | null;
   isRightToLeft: boolean;
+  /** Simulates Android 14, where exact alarms need the user's consent. */
+  isExactTimingOptIn: boolean;
   /** Makes the network service report no connection. It does not block requests. */
   isOffline: boolean;
 }
@@ -26,6 +28,7 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   refusedPrompts: [],
   coordinates: { latitude: 52.52, longitude: 13.41 },
   isRightToLeft: false,
+  isExactTimingOptIn: false,
   isOffline: false,
 };
 

@@ -112,6 +112,17 @@ test('the tools of an exercise', async ({ openApp }) => {
   await capture(page, 'workout-set-removed');
 });
 
+test('the settings where exact alarms are opt-in', async ({ openApp }) => {
+  const { page } = await openApp(await createAccount(), {
+    permissions: { notifications: 'granted' },
+    isExactTimingOptIn: true,
+  });
+  const workout = new WorkoutPage(page);
+  await workout.startEmpty();
+  await workout.getButton(t('workout.settings.title')).click();
+  await capture(page, 'workout-settings-exact-alarms');
+});
+
 test('an empty workout', async ({ openApp }) => {
   const { page } = await openApp(await createAccount());
   const workout = new WorkoutPage(page);

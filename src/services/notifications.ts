@@ -13,6 +13,8 @@ export interface LocalNotification {
 /** Local notifications. They are shown only while the app is in the background. */
 export interface NotificationService {
   permission: Permission;
+  /** Whether the system delays notifications until the user allows exact alarms in its settings. */
+  isExactTimingOptIn: boolean;
   /** Does nothing without permission. */
   schedule(notification: LocalNotification): Promise<void>;
   /** Cancels the pending notification with `id`, and removes it if it is already shown. */

@@ -3,6 +3,7 @@ import { FakePermission } from './FakePermission';
 
 export class FakeNotifications implements NotificationService {
   permission = new FakePermission();
+  isExactTimingOptIn = false;
   pending: LocalNotification[] = [];
 
   async schedule(notification: LocalNotification): Promise<void> {

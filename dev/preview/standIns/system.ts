@@ -33,6 +33,7 @@ export const haptics: Haptics = {
 
 export const notifications: NotificationService = {
   permission: createPermission('notifications'),
+  isExactTimingOptIn: readSettings().isExactTimingOptIn,
   async schedule({ id }) {
     if (readSettings().permissions.notifications !== 'granted') return;
     logDeviceEvent('scheduleNotification', id);

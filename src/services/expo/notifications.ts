@@ -14,6 +14,7 @@ import type { LocalNotification, NotificationService } from '../notifications';
 import { createPermission } from './permission';
 
 const CHANNEL_ID = 'timers';
+const ANDROID_14_API_LEVEL = 34;
 
 const permission = createPermission(getPermissionsAsync, requestPermissionsAsync);
 
@@ -53,6 +54,8 @@ function enqueueTask(task: () => Promise<void>): Promise<void> {
 // No notification handler is set, so the system shows nothing while the app is in the foreground.
 export const notifications: NotificationService = {
   permission,
+  // expo-notifications cannot report whether the user has allowed exact alarms.
+  isExactTimingOptIn: Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL,
   schedule: (notification) => enqueueTask(() => scheduleNotification(notification)),
   cancel: (id) => enqueueTask(() => cancelNotification(id)),
 };

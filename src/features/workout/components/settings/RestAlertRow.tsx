@@ -3,15 +3,31 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../../../components/common/ListCard';
 import { ListRow } from '../../../../components/common/ListRow';
+import { useServices } from '../../../../services/ServicesContext';
 import { useAlertPermission } from '../../hooks/useAlertPermission';
 import { RestAlertSheet } from '../rest/RestAlertSheet';
 
-/** Shown only while rest alerts lack permission. */
+/** Offers the next permission that rest alerts need: notifications, then exact alarms. */
 export function RestAlertRow(): ReactElement | null {
   const { t } = useTranslation();
+  const { notifications, openSystemSettings } = useServices();
   const permission = useAlertPermission();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  if (permission.status === null || permission.status === 'granted') return null;
+  if (permission.status === null) return null;
+
+  if (permission.status === 'granted') {
+    if (!notifications.isExactTimingOptIn) return null;
+    return (
+      <ListCard>
+        <ListRow
+          icon="alarm"
+          title={t('workout.rest.exactAlertTitle')}
+          subtitle={t('workout.rest.exactAlertHint')}
+          onPress={openSystemSettings}
+        />
+      </ListCard>
+    );
+  }
 
   return (
     <>
