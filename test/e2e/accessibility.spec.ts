@@ -6,11 +6,21 @@ import type { Account } from './support/Account';
 import { openSettings, pressButton } from './support/accountActions';
 import { getDateDaysAgo, openSegment } from './support/analyticsActions';
 import { createAccount, expect, t, test } from './support/fixtures';
+import { openFromProfile, seedMedia } from './support/media';
+import {
+  createCrew,
+  createGym,
+  createLifter,
+  logWorkoutToday,
+  openFirstCrew,
+  openSocial,
+  uploadScores,
+} from './support/social';
 import { WorkoutPage } from './support/WorkoutPage';
 
 const ROUTINE_NAME = 'Push day';
 
-function createLifter(): Promise<Account> {
+function createTrainedLifter(): Promise<Account> {
   const dates = [15, 8, 1].map(getDateDaysAgo);
   const setsByExerciseId = {
     squat: [buildSet(140, 5)],
@@ -46,7 +56,7 @@ test('sign-in and sign-up have no serious finding', async ({ openApp }) => {
 });
 
 test('the tabs have no serious finding', async ({ openApp }) => {
-  const { page } = await openApp(await createLifter());
+  const { page } = await openApp(await createTrainedLifter());
   for (const tab of ['Home', 'Log', 'Social', 'Profile']) {
     await page.getByTestId(`tab-${tab}`).click();
     await expectNoSeriousFinding(page, tab);
@@ -54,7 +64,7 @@ test('the tabs have no serious finding', async ({ openApp }) => {
 });
 
 test('the analytics segments have no serious finding', async ({ openApp }) => {
-  const { page } = await openApp(await createLifter());
+  const { page } = await openApp(await createTrainedLifter());
   for (const segment of ['power', 'body', 'volume', 'dots', 'muscles', 'heatmap'] as const) {
     await openSegment(page, segment);
     await expectNoSeriousFinding(page, segment);
@@ -62,7 +72,7 @@ test('the analytics segments have no serious finding', async ({ openApp }) => {
 });
 
 test('logging a workout has no serious finding', async ({ openApp }) => {
-  const { page } = await openApp(await createLifter());
+  const { page } = await openApp(await createTrainedLifter());
   const workout = new WorkoutPage(page);
   await workout.startRoutine(ROUTINE_NAME);
   await expectNoSeriousFinding(page, 'Workout');
@@ -76,8 +86,90 @@ test('logging a workout has no serious finding', async ({ openApp }) => {
   await expectNoSeriousFinding(page, 'Summary');
 });
 
+test('the workout sheets have no serious finding', async ({ openApp }) => {
+  const { page } = await openApp(await createTrainedLifter());
+  const workout = new WorkoutPage(page);
+  await workout.startRoutine(ROUTINE_NAME);
+  await workout.openExercise(0);
+  const buttonsBySheetName = {
+    Plates: workout.getButton(t('workout.plates.shortTitle')),
+    'Set options': workout.getOptionsButton(0),
+    'Rest duration': page.getByTestId('rest-duration'),
+    'Exercise options': page.getByTestId('exercise-options'),
+  };
+
+  for (const [sheetName, button] of Object.entries(buttonsBySheetName)) {
+    await button.click();
+    await page.getByRole('dialog').waitFor();
+    await expectNoSeriousFinding(page, sheetName);
+    await workout.getButton(t('common.close')).click();
+  }
+
+  await workout.logSet(0, '105', '5');
+  await workout.getButton(t('workout.finish.action')).click();
+  await page.getByRole('dialog').waitFor();
+  await expectNoSeriousFinding(page, 'Finish');
+});
+
+test('photo check-ins have no serious finding', async ({ openApp }) => {
+  test.slow();
+  const account = await createAccount();
+  await seedMedia(account, 'photo_before.jpg', { date: getDateDaysAgo(30) });
+  await seedMedia(account, 'photo_after.jpg', { date: getDateDaysAgo(1) });
+  const { page } = await openApp(account);
+  await openFromProfile(page, 'photos');
+  await expectNoSeriousFinding(page, 'Photos');
+
+  await page.getByRole('button', { name: t('photos.compare.title') }).click();
+  await expectNoSeriousFinding(page, 'Comparison');
+});
+
+test('form check has no serious finding', async ({ openApp }) => {
+  test.slow();
+  const account = await createAccount();
+  await seedMedia(account, 'shallow_squats.webm', { exerciseId: 'squat' });
+  const { page } = await openApp(account);
+  await openFromProfile(page, 'formChecks');
+  await expectNoSeriousFinding(page, 'Form checks');
+
+  await page.getByTestId('form-check-row').click();
+  await page.getByTestId('rep-count').waitFor();
+  await expectNoSeriousFinding(page, 'Result');
+
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('formCheck.new'));
+  await expectNoSeriousFinding(page, 'Setup');
+});
+
+test('a partner has no serious finding', async ({ openApp }) => {
+  const gym = createGym();
+  const viewer = await createLifter('Alex', gym);
+  await uploadScores(await createLifter('Maya', gym), [110, 90, 70, 45, 30, 35], 'novice');
+  const { page } = await openApp(viewer);
+  await openSocial(page, 'partners');
+  await expectNoSeriousFinding(page, 'Partners');
+
+  await page.getByTestId('partner-card').click();
+  await page.getByTestId('compatibility').waitFor();
+  await expectNoSeriousFinding(page, 'Partner');
+});
+
+test('a crew has no serious finding', async ({ openApp }) => {
+  const viewer = await createLifter('Alex');
+  const member = await createLifter('Maya');
+  await createCrew('Dawn Patrol', viewer, [member]);
+  await logWorkoutToday(member);
+  const { page } = await openApp(viewer);
+  await openFirstCrew(page);
+  await page.getByTestId('feed-row').waitFor();
+  await expectNoSeriousFinding(page, 'Crew');
+
+  await pressButton(page, t('crews.members.open'));
+  await expectNoSeriousFinding(page, 'Members');
+});
+
 test('settings have no serious finding', async ({ openApp }) => {
-  const { page } = await openApp(await createLifter());
+  const { page } = await openApp(await createTrainedLifter());
   await openSettings(page);
   await expectNoSeriousFinding(page, 'Settings');
 

@@ -39,7 +39,7 @@ export function PartnerProfileScreen({ route }: ScreenProps<'PartnerProfile'>): 
               emptyMessage={t('partners.profile.noWorkouts')}
             />
           ) : (
-            <ScrollView contentContainerStyle={styles.content}>
+            <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
               <PartnerOverview partner={profile} />
             </ScrollView>
           )

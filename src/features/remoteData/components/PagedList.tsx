@@ -46,6 +46,7 @@ export function PagedList<Item>({
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       onEndReached={loadNextPage}
       refreshControl={refreshControl}
+      tabIndex={0}
       // The default keeps the first row in view, which would scroll a growing header away.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
