@@ -10,6 +10,7 @@ import { NeedsConnection } from '../../../components/common/NeedsConnection';
 import { Screen } from '../../../components/common/Screen';
 import { Skeleton } from '../../../components/common/Skeleton';
 import { StackHeader } from '../../../components/common/StackHeader';
+import { isolateText } from '../../../i18n/bidi';
 import { useErrorText } from '../../../i18n/useErrorText';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
@@ -58,7 +59,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
       footer={<SignOutButton variant="secondary" />}
     >
       <ListCard>
-        <ListRow icon="email-outline" title={t('auth.email')} subtitle={email ?? undefined} />
+        <ListRow icon="email-outline" title={t('auth.email')} subtitle={isolateText(email ?? '')} />
       </ListCard>
       {renderOnlineContent()}
     </Screen>

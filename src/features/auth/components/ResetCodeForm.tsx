@@ -7,6 +7,7 @@ import { FormNumberField } from '../../../components/common/forms/FormNumberFiel
 import { useToast } from '../../../components/common/overlays/ToastProvider';
 import { LIMITS } from '../../../domain/limits.generated';
 import { toAsciiDigits } from '../../../domain/numberInput';
+import { isolateText } from '../../../i18n/bidi';
 import { useAppDispatch } from '../../../store/hooks';
 import { openSession } from '../../../store/session/thunks';
 import { useCredentialRules } from '../hooks/useCredentialRules';
@@ -46,7 +47,7 @@ export function ResetCodeForm({ email, onRequestAgain }: ResetCodeFormProps): Re
       form={form}
       icon="email-fast-outline"
       title={t('auth.reset.codeTitle')}
-      message={t('auth.reset.codeMessage', { email })}
+      message={t('auth.reset.codeMessage', { email: isolateText(email) })}
       submitLabel={t('auth.savePassword')}
       onBack={onRequestAgain}
       alternatives={<TextLink label={t('auth.reset.requestAgain')} onPress={onRequestAgain} />}

@@ -8,6 +8,7 @@ import { ListSection } from '../../../components/common/ListSection';
 import { Screen } from '../../../components/common/Screen';
 import { StackHeader } from '../../../components/common/StackHeader';
 import { colors } from '../../../constants/theme';
+import { isolateText } from '../../../i18n/bidi';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
 import { selectProfile } from '../../../store/rows/selectors';
@@ -61,7 +62,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ListRow
           icon="key-outline"
           title={t('account.title')}
-          subtitle={email ?? undefined}
+          subtitle={isolateText(email ?? '')}
           onPress={() => navigation.navigate('Account')}
           testID="settings-Account"
         />

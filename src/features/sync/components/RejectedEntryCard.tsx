@@ -9,6 +9,7 @@ import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
 import { useConfirm } from '../../../components/common/overlays/ConfirmProvider';
 import { colors } from '../../../constants/theme';
+import { joinDetails } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { findCachedRow } from '../../../store/cache/partitions';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -60,7 +61,7 @@ export function RejectedEntryCard({ entry }: { entry: RejectedEntry }): ReactEle
           {t(`sync.entities.${entity}`)}
         </AppText>
         <AppText variant="caption" color={colors.textSecondary}>
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(details)}
         </AppText>
       </View>
       <Notice tone="warning" message={reason} />
