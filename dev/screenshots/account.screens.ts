@@ -45,7 +45,7 @@ test('onboarding', async ({ openApp }) => {
   await capture(page, 'onboarding-1-locale');
   await pressButton(page, t('common.continue'));
 
-  await fillField(page, t('common.name'), 'Alex');
+  await fillField(page, t('settings.name'), 'Alex');
   await page.getByRole('radio', { name: t('settings.sexName.f') }).click();
   await fillField(page, t('settings.birthYear'), '1994');
   await capture(page, 'onboarding-2-personal');
@@ -77,7 +77,7 @@ test('settings', async ({ openApp }) => {
   }
 
   await page.getByTestId('settings-PersonalDetails').click();
-  await fillField(page, t('common.name'), 'Alexandra');
+  await fillField(page, t('settings.name'), 'Alexandra');
   await goBack(page);
   await capture(page, 'settings-unsaved');
 });

@@ -27,9 +27,8 @@ void i18n.use(initReactI18next).init({
 /** Loads the texts and plural rules of `code` and makes it the active language, synchronously. */
 export function activateLanguage(code: LanguageCode): void {
   if (!i18n.hasResourceBundle(code, 'translation')) {
-    const loadTranslation = TRANSLATION_LOADERS[code] ?? TRANSLATION_LOADERS.en;
     PLURAL_RULE_LOADERS[code]();
-    i18n.addResourceBundle(code, 'translation', loadTranslation?.());
+    i18n.addResourceBundle(code, 'translation', TRANSLATION_LOADERS[code]());
   }
   void i18n.changeLanguage(code);
 }

@@ -3,7 +3,7 @@ import type { Locale } from 'date-fns';
 
 import type { LanguageCode } from './languages';
 
-export const TRANSLATION_LOADERS: Partial<Record<LanguageCode, () => object>> = {
+export const TRANSLATION_LOADERS: Record<LanguageCode, () => object> = {
   en: () => require('./locales/en.json'),
   es: () => require('./locales/es.json'),
   'pt-BR': () => require('./locales/pt-BR.json'),

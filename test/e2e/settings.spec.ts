@@ -6,7 +6,7 @@ test('every onboarding answer can be changed and reaches the server', async ({ o
   const { page } = await openApp(account);
 
   await openSettings(page, 'PersonalDetails');
-  await fillField(page, t('common.name'), 'Robin');
+  await fillField(page, t('settings.name'), 'Robin');
   await page.getByRole('radio', { name: t('settings.sexName.f') }).click();
   await fillField(page, t('settings.birthYear'), '1988');
   await page.getByRole('radio', { name: t('terms.experience.advanced') }).click();
@@ -36,12 +36,12 @@ test('every onboarding answer can be changed and reaches the server', async ({ o
 test('leaving an edited form asks first and keeps the text', async ({ openApp }) => {
   const { page } = await openApp(await createAccount());
   await openSettings(page, 'PersonalDetails');
-  await fillField(page, t('common.name'), 'Robin');
+  await fillField(page, t('settings.name'), 'Robin');
 
   await pressButton(page, t('common.back'));
   await pressButton(page, t('common.unsaved.keepEditing'));
 
-  await expect(page.getByRole('textbox', { name: t('common.name') })).toHaveValue('Robin');
+  await expect(page.getByRole('textbox', { name: t('settings.name') })).toHaveValue('Robin');
 });
 
 test('Arabic mirrors the layout', async ({ openApp }) => {

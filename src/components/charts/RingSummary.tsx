@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
 import { AppText } from '../common/AppText';
+import { useIsNarrow } from '../common/useIsNarrow';
 import { ProgressRing } from './ProgressRing';
 
 const RING_SIZE = 84;
@@ -27,10 +28,11 @@ export function RingSummary({
   ringContent,
   ringLabel,
 }: RingSummaryProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <AppText variant="heading">{title}</AppText>
+        <AppText variant={isNarrow ? 'subheading' : 'heading'}>{title}</AppText>
         <AppText variant="detail" color={colors.textSecondary}>
           {message}
         </AppText>

@@ -26,7 +26,7 @@ export async function signIn(page: Page, email: string, password: string): Promi
 /** Answers onboarding up to its last step as Robin, a woman born in 1994, with every default. */
 export async function advanceToGymStep(page: Page): Promise<void> {
   await pressButton(page, t('common.continue'));
-  await fillField(page, t('common.name'), 'Robin');
+  await fillField(page, t('settings.name'), 'Robin');
   await page.getByRole('radio', { name: t('settings.sexName.f') }).click();
   await fillField(page, t('settings.birthYear'), '1994');
   for (const nextStep of ['experience', 'mode', 'gym'] as const) {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Figure } from '../../../components/common/Figure';
 import { ListRow } from '../../../components/common/ListRow';
+import { useIsNarrow } from '../../../components/common/useIsNarrow';
 import { colors } from '../../../constants/theme';
 import type { WorkoutRecord } from '../../../domain/records/workoutRecords';
 import { joinDetails } from '../../../i18n/bidi';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useStatFormatters } from '../hooks/useStatFormatters';
 
 export const RECORD_APPEARANCES = {

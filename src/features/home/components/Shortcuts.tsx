@@ -11,7 +11,7 @@ import { colors, controlSizes, spacing } from '../../../constants/theme';
 const SHORTCUTS = [
   { route: 'BodyEntryForm', icon: 'scale-bathroom', labelKey: 'home.shortcut.weighIn' },
   { route: 'MealForm', icon: 'silverware-fork-knife', labelKey: 'home.shortcut.meal' },
-  { route: 'Recovery', icon: 'weather-night', labelKey: 'recovery.title' },
+  { route: 'Recovery', icon: 'weather-night', labelKey: 'home.shortcut.recovery' },
   { route: 'Photos', icon: 'camera-outline', labelKey: 'home.shortcut.photo' },
   { route: 'FormChecks', icon: 'video-outline', labelKey: 'home.shortcut.formCheck' },
 ] as const;

@@ -17,7 +17,7 @@ export function PersonalFields(): ReactElement {
     <View style={styles.fields}>
       <FormTextField
         name="displayName"
-        label={t('common.name')}
+        label={t('settings.name')}
         hint={t('settings.nameHint')}
         autoComplete="name"
         autoCapitalize="words"

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/common/AppText';
 import { Figure } from '../../../../components/common/Figure';
+import { useIsNarrow } from '../../../../components/common/useIsNarrow';
 import { colors, radii, spacing } from '../../../../constants/theme';
 import type { GroupPower } from '../../../../domain/stats/power';
 import { POWER_COLORS } from '../../chartSeries';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useStatFormatters } from '../../hooks/useStatFormatters';
 
 export function PowerLegend({ groupPowers }: { groupPowers: readonly GroupPower[] }): ReactElement {
