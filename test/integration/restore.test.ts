@@ -46,9 +46,12 @@ describe('after the server is restored from an older backup', () => {
     remainingEntries = [...phone.state.queue.entries, ...otherPhone.state.queue.entries];
   }, SETUP_TIMEOUT_MS);
 
-  test.each(['first', 'second', 'new'])('the %s phone has every change made since the backup', (phoneName) => {
-    expect(namesByPhone[phoneName]).toEqual(['Added', 'After edit', 'Kept', 'Queued']);
-  });
+  test.each(['first', 'second', 'new'])(
+    'the %s phone has every change made since the backup',
+    (phoneName) => {
+      expect(namesByPhone[phoneName]).toEqual(['Added', 'After edit', 'Kept', 'Queued']);
+    },
+  );
 
   test('two phones uploading the same lost rows cause no conflict', () => {
     expect(remainingEntries).toEqual([]);

@@ -119,6 +119,15 @@ test('signing out with a revoked token leaves no synced row on the phone', async
   expect(await phone.storage.getAllKeys()).toEqual([]);
 });
 
+test('signing out clears the cache even when the keychain fails', async () => {
+  await phone.saveWorkout(buildWorkout('2026-06-10'));
+  jest.spyOn(phone.secureStorage, 'removeItem').mockRejectedValue(new Error('keychain failed'));
+
+  await phone.store.dispatch(signOut());
+
+  expect(await phone.storage.getAllKeys()).toEqual([]);
+});
+
 test('signing out revokes the token', async () => {
   await phone.store.dispatch(signOut());
 

@@ -2,6 +2,7 @@ import { buildHistory } from '../../dev/benchmarks/history';
 import { countSets } from '../../src/domain/sets';
 import { draftRestored } from '../../src/store/activeWorkout/activeWorkoutSlice';
 import { selectRoutines } from '../../src/store/rows/selectors';
+import { noticeDismissed } from '../../src/store/notices/noticesSlice';
 import { saveRows } from '../../src/store/rows/thunks';
 import { selectSessionStatus } from '../../src/store/session/selectors';
 import { discardUnreadableData, retryLoad } from '../../src/store/session/thunks';
@@ -86,6 +87,15 @@ test('an edit made while the queue is unreadable supersedes the unreadable ones'
   await phone.store.dispatch(retryLoad());
 
   expect(selectRoutines(phone.state)).toMatchObject([{ name: 'Third' }]);
+});
+
+test('dismissing a notice does not overwrite unreadable notices', async () => {
+  phone.store.dispatch(noticeDismissed('first'));
+  await restartWithUnreadableKey('notices');
+
+  phone.store.dispatch(noticeDismissed('second'));
+
+  expect(phone.storage.values.get(`${session.userId}/notices`)).toBe('1|[["first"]]');
 });
 
 test('an unreadable profile is an error, not a new account', async () => {

@@ -1,5 +1,6 @@
 import { noticeDismissed } from '../notices/noticesSlice';
 import { selectUserId } from '../session/selectors';
+import { selectHasUnreadableData } from '../storageStatus/storageStatusSlice';
 import { attemptWrite } from '../storageStatus/thunks';
 import type { AppListenerApi, AppStartListening } from '../types';
 import { AccountStorage } from './AccountStorage';
@@ -42,7 +43,8 @@ export function registerPersistenceListeners(startListening: AppStartListening):
   });
 
   startListening({
-    actionCreator: noticeDismissed,
+    // The stored notices may be among the unreadable keys, which nothing overwrites.
+    predicate: (action, state) => noticeDismissed.match(action) && !selectHasUnreadableData(state),
     effect: (_action, listenerApi) =>
       writeUntilSaved(listenerApi, (storage) =>
         storage.writeNotices(listenerApi.getState().notices.dismissedIds),

@@ -62,10 +62,7 @@ export function closeSession(
     // This also aborts the requests in flight.
     dispatch(api.util.resetApiState());
     await dispatch(
-      attemptWrite(async () => {
-        await removeAccount(services.secureStorage);
-        await removeStoredData?.();
-      }),
+      attemptWrite(() => removeAccount(services.secureStorage).finally(removeStoredData)),
     );
   };
 }

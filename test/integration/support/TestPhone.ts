@@ -21,7 +21,7 @@ export class TestPhone {
   isOnline = true;
   /** Replaces the network for the next request to `/sync` only. */
   nextSyncHandler: ((request: Request, send: SendRequest) => Promise<Response>) | null = null;
-  private readonly secureStorage = new FakeSecureStorage();
+  readonly secureStorage = new FakeSecureStorage();
 
   constructor(
     private readonly apiUrl: string,

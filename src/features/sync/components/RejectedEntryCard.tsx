@@ -11,6 +11,7 @@ import { useConfirm } from '../../../components/common/overlays/ConfirmProvider'
 import { colors } from '../../../constants/theme';
 import { joinDetails } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { selectIsEditorOpen } from '../../../store/activeWorkout/selectors';
 import { findCachedRow } from '../../../store/cache/partitions';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { RejectedEntry } from '../../../store/queue/types';
@@ -31,6 +32,7 @@ export function RejectedEntryCard({ entry }: { entry: RejectedEntry }): ReactEle
   const otherRow = useAppSelector(
     (state) => findCachedRow(state.cache.partitions, entry.operation)?.row ?? null,
   );
+  const isEditorOpen = useAppSelector(selectIsEditorOpen);
   const isConflict = ['workout_conflict', 'row_deleted'].includes(entry.rejection.code);
 
   const editorOpeners: Partial<Record<Entity, () => void>> = {
@@ -41,7 +43,7 @@ export function RejectedEntryCard({ entry }: { entry: RejectedEntry }): ReactEle
     exercise: () => navigation.navigate('ExerciseLibrary'),
     profile: () => navigation.navigate('Settings'),
   };
-  const openEditor = isConflict ? undefined : editorOpeners[entity];
+  const openEditor = isConflict || isEditorOpen ? undefined : editorOpeners[entity];
   const details = [row && 'name' in row && row.name, row && 'date' in row && formatDate(row.date)];
 
   async function discardEntry(): Promise<void> {
