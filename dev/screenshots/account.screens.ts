@@ -1,19 +1,16 @@
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 
 import { buildPartitionKey } from '../../src/store/persistence/keys';
 import { createAccount, expect, t, test } from '../../test/e2e/support/fixtures';
 import {
   fillField,
+  goBack,
   openSettings,
   pressButton,
   signIn,
 } from '../../test/e2e/support/accountActions';
 import { PROVIDER_BUTTON_NAME } from '../../test/e2e/support/localProvider';
 import { capture } from './capture';
-
-function goBack(page: Page): Promise<void> {
-  return pressButton(page, t('common.back'));
-}
 
 test('signed out', async ({ openApp }) => {
   const { page } = await openApp(null);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Account } from '../../test/e2e/support/Account';
-import { fillField, pressButton } from '../../test/e2e/support/accountActions';
+import { fillField, goBack, pressButton } from '../../test/e2e/support/accountActions';
 import { createAccount, t, test } from '../../test/e2e/support/fixtures';
 import {
   createGym,
@@ -16,10 +16,6 @@ import { createSocialScene } from './socialScene';
 async function openProfile(page: Page, name: string): Promise<void> {
   await page.getByTestId('partner-card').filter({ hasText: name, visible: true }).click();
   await page.getByTestId('compatibility').waitFor();
-}
-
-function goBack(page: Page): Promise<void> {
-  return pressButton(page, t('common.back'));
 }
 
 test.describe('with partners and crews', () => {

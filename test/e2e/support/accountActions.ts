@@ -6,6 +6,10 @@ export function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+export function goBack(page: Page): Promise<void> {
+  return pressButton(page, t('common.back'));
+}
+
 export function fillField(page: Page, label: string, text: string): Promise<void> {
   return page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }

@@ -26,7 +26,11 @@ function renderForm({ entries = [], entryId, units = 'kg' }: FormOptions = {}): 
   renderWithProviders(
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="BodyLog" component={BodyLogScreen} />
-      <Stack.Screen name="BodyEntryForm" component={BodyEntryFormScreen} initialParams={{ entryId }} />
+      <Stack.Screen
+        name="BodyEntryForm"
+        component={BodyEntryFormScreen}
+        initialParams={{ entryId }}
+      />
     </Stack.Navigator>,
     { store },
   );

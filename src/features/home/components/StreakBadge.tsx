@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../../components/common/Badge';
 import { Touchable } from '../../../components/common/Touchable';
+import { useIsNarrow } from '../../../components/common/useIsNarrow';
 import { colors, controlSizes } from '../../../constants/theme';
-
-/** Below this width, in text-scaled points, the badge drops its unit so that the greeting fits. */
-const MIN_FULL_LABEL_WIDTH = 360;
 
 export function StreakBadge({ weekCount }: { weekCount: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const weeks = t('common.weekCount', { count: weekCount });
   return (
     <Touchable
@@ -26,7 +24,7 @@ export function StreakBadge({ weekCount }: { weekCount: number }): ReactElement 
     >
       <Badge
         icon="fire"
-        label={width / fontScale < MIN_FULL_LABEL_WIDTH ? String(weekCount) : weeks}
+        label={isNarrow ? String(weekCount) : weeks}
         size="large"
         color={weekCount > 0 ? colors.orange : undefined}
       />
