@@ -34,7 +34,10 @@ const apiUrl = `http://${host}:${options['api-port']}`;
 const previewUrl = `http://localhost:${options['preview-port']}`;
 
 async function printAddresses(): Promise<void> {
-  await Promise.all([waitForUrl(`${apiUrl}/health`), waitForUrl(previewUrl)]);
+  await Promise.all([
+    waitForUrl(`http://127.0.0.1:${options['api-port']}/health`),
+    waitForUrl(previewUrl),
+  ]);
   const loginPath = path.join(REPOSITORY_ROOT, 'server/dev/seed/demo_login.json');
   const login = JSON.parse(readFileSync(loginPath, 'utf8'));
   console.log(`
